@@ -1,0 +1,38 @@
+import { getDocumentAsync } from "expo-document-picker";
+import {
+  launchImageLibraryAsync,
+  UIImagePickerPreferredAssetRepresentationMode,
+} from "expo-image-picker";
+import { shareAsync } from "expo-sharing";
+import type { FileExchangeAdapter } from "../types/adapters/files";
+
+export const fileExchangeAdapter: FileExchangeAdapter = {
+  async pickFile() {
+    // Providers report unreliable MIME types, so any file can be picked and its content decides.
+    const { assets } = await getDocumentAsync({ type: "*/*", copyToCacheDirectory: true });
+    const asset = assets?.[0];
+    if (!asset) return null;
+    return {
+      uri: asset.uri,
+      fileName: asset.name,
+      mime: asset.mimeType ?? "application/octet-stream",
+    };
+  },
+
+  async pickImage() {
+    const { assets } = await launchImageLibraryAsync({
+      mediaTypes: ["images"],
+      // Asks iOS for JPEG in place of HEIC, which older Android phones cannot show after a restore.
+      preferredAssetRepresentationMode: UIImagePickerPreferredAssetRepresentationMode.Compatible,
+    });
+    const asset = assets?.[0];
+    if (!asset) return null;
+    return {
+      uri: asset.uri,
+      fileName: asset.fileName ?? asset.uri.slice(asset.uri.lastIndexOf("/") + 1),
+      mime: asset.mimeType ?? "image/jpeg",
+    };
+  },
+
+  shareFile: (uri, mime) => shareAsync(uri, { mimeType: mime }),
+};

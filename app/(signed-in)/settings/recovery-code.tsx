@@ -1,0 +1,1 @@
+export { ReplaceRecoveryCodeScreen as default } from "../../../components/accounts/ReplaceRecoveryCodeScreen";

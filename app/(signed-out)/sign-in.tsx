@@ -1,0 +1,1 @@
+export { AccountPickerScreen as default } from "../../components/accounts/AccountPickerScreen";

@@ -1,0 +1,52 @@
+import Ellipsis from "lucide-react-native/icons/ellipsis";
+import Pencil from "lucide-react-native/icons/pencil";
+import Pin from "lucide-react-native/icons/pin";
+import PinOff from "lucide-react-native/icons/pin-off";
+import SkipForward from "lucide-react-native/icons/skip-forward";
+import Trash from "lucide-react-native/icons/trash";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { goBack, openTaskEditor } from "../../hooks/navigation";
+import { useTaskActions } from "../../hooks/tasks/useTaskActions";
+import { isRepeatKind } from "../../lib/tasks/schedule";
+import type { Task } from "../../types/tasks";
+import { IconButton } from "../ui/IconButton";
+import { MenuSheet, type MenuItem } from "../ui/MenuSheet";
+
+export function TaskHeaderActions({ task }: { task: Task }) {
+  const { t } = useTranslation();
+  const actions = useTaskActions();
+  const [isMenuOpen, setIsMenuOpen] = useState(false);
+  const { effectiveDate } = task;
+
+  const menuItems: MenuItem[] = [
+    {
+      title: t(task.isPinned ? "tasks.actions.unpin" : "tasks.actions.pin"),
+      icon: task.isPinned ? PinOff : Pin,
+      onPress: () => actions.togglePinned(task),
+    },
+  ];
+  if (isRepeatKind(task.scheduleKind) && effectiveDate) {
+    menuItems.push({
+      title: t("tasks.actions.skip"),
+      icon: SkipForward,
+      onPress: () => actions.skipDate(task.id, effectiveDate),
+    });
+  }
+  menuItems.push({
+    title: t("common.delete"),
+    icon: Trash,
+    isDestructive: true,
+    onPress: () => actions.deleteTask(task, goBack),
+  });
+
+  return (
+    <>
+      <IconButton icon={Pencil} label={t("common.edit")} onPress={() => openTaskEditor(task.id)} />
+      <IconButton icon={Ellipsis} label={t("common.more")} onPress={() => setIsMenuOpen(true)} />
+      {isMenuOpen && (
+        <MenuSheet title={task.title} items={menuItems} onClose={() => setIsMenuOpen(false)} />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,89 @@
+import { useEffect, useMemo, useState, type ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import {
+  FeedbackContext,
+  type DialogRequest,
+  type Feedback,
+  type ToastRequest,
+} from "../../contexts/FeedbackContext";
+import { Button } from "../ui/Button";
+import { Dialog } from "../ui/Dialog";
+import { OverlayHost } from "../ui/Overlay";
+import { Toast } from "../ui/Toast";
+
+const SHORT_TOAST_MS = 2500;
+const LONG_TOAST_MS = 6000;
+
+interface OpenDialog extends DialogRequest<unknown> {
+  /** A null `choiceIndex` cancels. */
+  closeDialog: (choiceIndex: number | null) => void;
+}
+
+function ChoiceDialog({ title, message, choices, cancelLabel, closeDialog }: OpenDialog) {
+  const { t } = useTranslation();
+  return (
+    <Dialog title={title} message={message} onClose={() => closeDialog(null)}>
+      {choices.map(({ label, variant }, index) => (
+        <Button key={label} label={label} variant={variant} onPress={() => closeDialog(index)} />
+      ))}
+      <Button
+        label={cancelLabel ?? t("common.cancel")}
+        variant="plain"
+        onPress={() => closeDialog(null)}
+      />
+    </Dialog>
+  );
+}
+
+/** Hosts sheets, and shows the toasts and dialogs that `useFeedback` requests. */
+export function FeedbackProvider({ children }: { children: ReactNode }) {
+  const [toast, setToast] = useState<ToastRequest | null>(null);
+  const [dialog, setDialog] = useState<OpenDialog | null>(null);
+
+  useEffect(() => {
+    if (!toast) return;
+    const durationMs = toast.action || toast.isError ? LONG_TOAST_MS : SHORT_TOAST_MS;
+    const timeoutId = setTimeout(() => setToast(null), durationMs);
+    return () => clearTimeout(timeoutId);
+  }, [toast]);
+
+  const feedback = useMemo((): Feedback => {
+    const showDialog: Feedback["showDialog"] = (request) =>
+      new Promise((resolve) => {
+        function closeDialog(choiceIndex: number | null) {
+          setDialog(null);
+          resolve(choiceIndex === null ? null : (request.choices[choiceIndex]?.value ?? null));
+        }
+        setToast(null);
+        setDialog({ ...request, closeDialog });
+      });
+
+    return {
+      showToast: setToast,
+      showDialog,
+      async requestConfirmation({ confirmLabel: label, isDestructive, ...request }) {
+        const variant = isDestructive ? "destructive" : "primary";
+        return (
+          (await showDialog({ ...request, choices: [{ label, variant, value: true }] })) ?? false
+        );
+      },
+    };
+  }, []);
+
+  function runToastAction() {
+    setToast(null);
+    return toast?.action?.onPress();
+  }
+
+  return (
+    <FeedbackContext value={feedback}>
+      <OverlayHost>
+        {children}
+        {dialog && <ChoiceDialog {...dialog} />}
+      </OverlayHost>
+      {toast && (
+        <Toast {...toast} action={toast.action && { ...toast.action, onPress: runToastAction }} />
+      )}
+    </FeedbackContext>
+  );
+}

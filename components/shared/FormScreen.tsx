@@ -1,0 +1,42 @@
+import type { ReactNode } from "react";
+import { goBack } from "../../hooks/navigation";
+import { Button, type ButtonProps } from "../ui/Button";
+import { FieldError } from "../ui/FieldError";
+import { Screen, ScreenScrollView } from "../ui/Screen";
+import { ScreenHeader } from "../ui/ScreenHeader";
+import { Text } from "../ui/Text";
+
+interface FormScreenProps {
+  /** The heading, and the label of the submit button. */
+  title: string;
+  introduction: string;
+  form: { submitForm: () => unknown; isSubmitting: boolean; formErrorMessage?: string };
+  submitVariant?: ButtonProps["variant"];
+  children: ReactNode;
+}
+
+/** A screen for the fields of one `useServiceForm`. */
+export function FormScreen({
+  title,
+  introduction,
+  form,
+  submitVariant,
+  children,
+}: FormScreenProps) {
+  return (
+    <Screen>
+      <ScreenHeader title={title} onBack={goBack} />
+      <ScreenScrollView>
+        <Text color="secondary">{introduction}</Text>
+        {children}
+        <FieldError message={form.formErrorMessage} />
+        <Button
+          label={title}
+          variant={submitVariant}
+          isLoading={form.isSubmitting}
+          onPress={form.submitForm}
+        />
+      </ScreenScrollView>
+    </Screen>
+  );
+}

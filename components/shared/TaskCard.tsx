@@ -1,0 +1,79 @@
+import { useTranslation } from "react-i18next";
+import { View, type AccessibilityProps } from "react-native";
+import { SPACING } from "../../constants/design/tokens";
+import { useDates } from "../../contexts/DateContext";
+import { createStyleHook } from "../../contexts/ThemeContext";
+import { openTask } from "../../hooks/navigation";
+import type { TaskSummary } from "../../types/tasks";
+import { Badge } from "../ui/Badge";
+import { Card } from "../ui/Card";
+import { Checkbox } from "../ui/Checkbox";
+import { Dot } from "../ui/Dot";
+import { layout } from "../ui/layout";
+import { Text } from "../ui/Text";
+import { Touchable } from "../ui/Touchable";
+import { getCardBadges } from "./taskBadges";
+
+interface TaskCardProps extends Pick<
+  AccessibilityProps,
+  "accessibilityActions" | "onAccessibilityAction"
+> {
+  task: TaskSummary;
+  onToggleDone: () => unknown;
+  shouldShowUnblockCount?: boolean;
+}
+
+export function TaskCard({
+  task,
+  onToggleDone,
+  shouldShowUnblockCount,
+  ...accessibilityProps
+}: TaskCardProps) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const badges = getCardBadges(task, t, useDates(), shouldShowUnblockCount);
+  const description = [
+    task.title,
+    t("tasks.priorityLabel", { priority: t(`tasks.priorities.${task.priority}`) }),
+    ...badges.map((badge) => badge.description ?? badge.label),
+  ].join(", ");
+
+  return (
+    <Card isPadded={false} style={[styles.card, !task.isDone && styles[task.dueState]]}>
+      <Checkbox label={task.title} isChecked={task.isDone} onToggle={onToggleDone} />
+      <Touchable
+        {...accessibilityProps}
+        aria-label={description}
+        onPress={() => openTask(task.id)}
+        style={styles.content}
+      >
+        <View style={styles.titleRow}>
+          <Text
+            variant="bodyStrong"
+            color={task.isDone ? "hint" : "text"}
+            numberOfLines={2}
+            style={[layout.fill, task.isDone && layout.strikethrough]}
+          >
+            {task.title}
+          </Text>
+          <Dot testID="priority-dot" color={task.priority} style={styles.priorityDot} />
+        </View>
+        <View style={layout.badgeGroup}>
+          {badges.map((badge, index) => (
+            <Badge key={index} {...badge} />
+          ))}
+        </View>
+      </Touchable>
+    </Card>
+  );
+}
+
+const useStyles = createStyleHook((colors) => ({
+  card: { flexDirection: "row" },
+  overdue: { borderColor: colors.dangerBorder },
+  urgent: { borderColor: colors.urgentBorder },
+  normal: {},
+  content: { flex: 1, gap: 6, paddingVertical: 11, paddingRight: SPACING.md },
+  titleRow: { flexDirection: "row", gap: SPACING.sm },
+  priorityDot: { marginTop: 6 },
+}));

@@ -1,0 +1,75 @@
+import type { LucideIcon } from "lucide-react-native";
+import ChevronRight from "lucide-react-native/icons/chevron-right";
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { SPACING, type ColorName } from "../../constants/design/tokens";
+import { Icon } from "./Icon";
+import { Text } from "./Text";
+import { Touchable, type TouchableProps } from "./Touchable";
+
+export interface ListRowProps extends Pick<
+  TouchableProps,
+  "onPress" | "role" | "aria-checked" | "aria-label" | "disabled"
+> {
+  title: string;
+  subtitle?: string;
+  titleColor?: ColorName;
+  icon?: LucideIcon;
+  iconColor?: ColorName;
+  leading?: ReactNode;
+  /** The current value of a setting. */
+  value?: string;
+  trailing?: ReactNode;
+  hasChevron?: boolean;
+}
+
+export function ListRow(props: ListRowProps) {
+  const {
+    title,
+    subtitle,
+    titleColor,
+    icon,
+    iconColor,
+    leading,
+    value,
+    trailing,
+    hasChevron,
+    ...touchableProps
+  } = props;
+  const content = (
+    <>
+      {leading}
+      {icon && <Icon icon={icon} color={iconColor ?? titleColor} />}
+      <View style={styles.texts}>
+        <Text color={titleColor} numberOfLines={3}>
+          {title}
+        </Text>
+        {!!subtitle && (
+          <Text variant="caption" color="hint">
+            {subtitle}
+          </Text>
+        )}
+      </View>
+      {!!value && (
+        <Text color="hint" numberOfLines={2} style={styles.value}>
+          {value}
+        </Text>
+      )}
+      {trailing}
+      {hasChevron && <Icon icon={ChevronRight} size={18} color="hint" />}
+    </>
+  );
+
+  if (!props.onPress) return <View style={styles.row}>{content}</View>;
+  return (
+    <Touchable {...touchableProps} style={styles.row}>
+      {content}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { minHeight: 48, flexDirection: "row", alignItems: "center", gap: SPACING.md },
+  texts: { flex: 1, paddingVertical: SPACING.sm },
+  value: { maxWidth: "45%", marginRight: -SPACING.xs, textAlign: "right" },
+});

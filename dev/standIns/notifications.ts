@@ -1,0 +1,21 @@
+import type { NotificationAdapter, NotificationContent } from "../../types/adapters/notifications";
+
+interface FakeNotifications extends NotificationAdapter {
+  isPermissionGranted: boolean;
+  delivered: NotificationContent[];
+}
+
+export function createFakeNotifications(): FakeNotifications {
+  const fake: FakeNotifications = {
+    isPermissionGranted: true,
+    delivered: [],
+    requestPermission: async () => fake.isPermissionGranted,
+    async presentNotification(content) {
+      fake.delivered.push(content);
+    },
+    async dismissDeliveredNotifications() {
+      fake.delivered = [];
+    },
+  };
+  return fake;
+}

@@ -1,0 +1,67 @@
+import { findTasks, type TaskSearch } from "../../services/tasks/findTasks";
+import { getTaskDetail } from "../../services/tasks/getTask";
+import { getTaskList, type TaskListRequest } from "../../services/tasks/getTaskList";
+import { getTodayProgress } from "../../services/tasks/getTodayProgress";
+import { listOccurrences } from "../../services/tasks/occurrences";
+import { countDeletedTasks, listDeletedTasks } from "../../services/tasks/recycleBin";
+import { hasActiveTasks } from "../../services/tasks/taskRows";
+import { listTaskSummaries } from "../../services/tasks/taskSummaries";
+import { useAccountQuery } from "../useAccountQuery";
+
+/** A task turns urgent 24 hours before its due time, with no write to announce it. */
+const URGENCY_REFRESH_INTERVAL_MS = 60_000;
+
+export function useTaskList(request: TaskListRequest) {
+  return useAccountQuery(["tasks", "list", request], (context) => getTaskList(context, request), {
+    shouldKeepPreviousData: true,
+    refetchInterval: URGENCY_REFRESH_INTERVAL_MS,
+    gcTime: 0,
+  });
+}
+
+export function useHasTasks() {
+  return useAccountQuery(["tasks", "exist"], hasActiveTasks);
+}
+
+export function useTodayProgress() {
+  return useAccountQuery(["tasks", "progress"], getTodayProgress);
+}
+
+export function useTaskDetail(taskId: string) {
+  return useAccountQuery(["tasks", "detail", taskId], (context) => getTaskDetail(context, taskId));
+}
+
+export function useTaskSummaries(taskIds: readonly string[]) {
+  return useAccountQuery(
+    ["tasks", "summaries", taskIds],
+    (context) => listTaskSummaries(context, taskIds),
+    { shouldKeepPreviousData: true },
+  );
+}
+
+export function useTaskSearch(search: TaskSearch) {
+  return useAccountQuery(["tasks", "search", search], (context) => findTasks(context, search), {
+    shouldKeepPreviousData: true,
+    gcTime: 0,
+  });
+}
+
+export function useOccurrences(taskId: string, rowLimit: number) {
+  return useAccountQuery(
+    ["tasks", "occurrences", taskId, rowLimit],
+    (context) => listOccurrences(context, taskId, rowLimit),
+    { shouldKeepPreviousData: true },
+  );
+}
+
+export function useDeletedTasks(rowLimit: number) {
+  return useAccountQuery(
+    ["tasks", "deleted", rowLimit],
+    (context) => listDeletedTasks(context, rowLimit),
+    { shouldKeepPreviousData: true, gcTime: 0 },
+  );
+}
+
+export function useDeletedTaskCount() {
+  return useAccountQuery(["tasks", "deletedCount"], countDeletedTasks);
+}

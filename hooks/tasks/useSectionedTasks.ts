@@ -1,0 +1,31 @@
+import { useState } from "react";
+import { toggleItem } from "../../lib/collections";
+import type { SectionId, TaskFilter } from "../../types/tasks";
+import { useRowLimit } from "../useRowLimit";
+import { useTaskList } from "./taskQueries";
+
+/** The task list for `filter`, with its collapsed sections and its paging. */
+export function useSectionedTasks(filter: TaskFilter) {
+  // A search starts with every section expanded, so that it hides no match.
+  const mode = filter.searchText ? "searching" : "browsing";
+  const [collapsedIdsByMode, setCollapsedIdsByMode] = useState<Record<typeof mode, SectionId[]>>({
+    browsing: ["completed"],
+    searching: [],
+  });
+  const collapsedSectionIds = collapsedIdsByMode[mode];
+  const paging = useRowLimit(JSON.stringify(filter));
+  const listQuery = useTaskList({ filter, collapsedSectionIds, rowLimit: paging.rowLimit });
+
+  function toggleSection(sectionId: SectionId) {
+    setCollapsedIdsByMode({
+      ...collapsedIdsByMode,
+      [mode]: toggleItem(collapsedSectionIds, sectionId),
+    });
+  }
+
+  function loadNextPage() {
+    if (listQuery.data?.hasMoreRows && !listQuery.isPlaceholderData) paging.loadNextPage();
+  }
+
+  return { listQuery, toggleSection, loadNextPage };
+}

@@ -1,0 +1,4 @@
+import { createNativePlatform } from "./adapters/createNativePlatform";
+import { registerApp } from "./components/root/registerApp";
+
+registerApp(createNativePlatform());

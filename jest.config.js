@@ -1,0 +1,57 @@
+const ES_MODULE_PACKAGES = [
+  "(jest-)?react-native",
+  "@react-native",
+  "expo",
+  "@expo",
+  "standard-navigation",
+  "@shopify/flash-list",
+  "lucide-react-native",
+  "kysely",
+  "d3-",
+];
+
+const sharedOptions = {
+  transform: {
+    "\\.m?[jt]sx?$": [
+      "babel-jest",
+      { caller: { name: "metro", bundler: "metro", platform: "ios" } },
+    ],
+  },
+  transformIgnorePatterns: [
+    `/node_modules/(?!(${ES_MODULE_PACKAGES.join("|")}))`,
+    "/node_modules/@react-native/babel-preset/",
+  ],
+};
+
+/** Screens and native adapters run once under each platform's preset. */
+function createPlatformProject(platform) {
+  return {
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    testMatch: ["<rootDir>/**/*.test.tsx", "<rootDir>/adapters/**/*.test.ts"],
+    transform: { "\\.mjs$": "babel-jest" },
+    transformIgnorePatterns: sharedOptions.transformIgnorePatterns,
+    resolver: "react-native-worklets/jest/resolver",
+    setupFilesAfterEnv: [
+      "<rootDir>/tests/support/setup.ts",
+      "<rootDir>/tests/support/setupNative.ts",
+    ],
+  };
+}
+
+module.exports = {
+  testTimeout: 180_000,
+  workerIdleMemoryLimit: "1500MB",
+  projects: [
+    {
+      ...sharedOptions,
+      displayName: "node",
+      testEnvironment: "<rootDir>/tests/support/nodeEnvironment.js",
+      testMatch: ["<rootDir>/**/*.test.ts"],
+      testPathIgnorePatterns: ["/node_modules/", "<rootDir>/adapters/"],
+      setupFilesAfterEnv: ["<rootDir>/tests/support/setup.ts"],
+    },
+    createPlatformProject("ios"),
+    createPlatformProject("android"),
+  ],
+};

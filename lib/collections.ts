@@ -1,0 +1,16 @@
+/** `Map.groupBy`, which Hermes and Node 20 lack. */
+export function groupBy<Item, Key>(items: readonly Item[], getKey: (item: Item) => Key) {
+  const groups = new Map<Key, Item[]>();
+  for (const item of items) {
+    const key = getKey(item);
+    const group = groups.get(key);
+    if (group) group.push(item);
+    else groups.set(key, [item]);
+  }
+  return groups;
+}
+
+/** Returns `items` without `item` if it is there, and with it otherwise. */
+export function toggleItem<Item>(items: readonly Item[], item: Item): Item[] {
+  return items.includes(item) ? items.filter((other) => other !== item) : [...items, item];
+}

@@ -1,0 +1,4 @@
+export const notifications = {
+  readyToStart: "Ready to start: {{title}}",
+  channels: { ready: "Ready to start" },
+};

@@ -1,0 +1,21 @@
+import type { Messages, Translation } from "../types";
+import { accounts } from "./accounts";
+import { common, dates } from "./common";
+import { detail } from "./detail";
+import { editor } from "./editor";
+import { notifications } from "./notifications";
+import { recycleBin } from "./recycleBin";
+import { settings } from "./settings";
+import { tasks } from "./tasks";
+
+export const zhCN: Translation<Messages> = {
+  accounts,
+  common,
+  dates,
+  detail,
+  editor,
+  notifications,
+  recycleBin,
+  settings,
+  tasks,
+};

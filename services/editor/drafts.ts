@@ -1,0 +1,73 @@
+import { sql } from "kysely";
+import { DEFAULT_TASK_INPUT, type TaskInput } from "../../lib/tasks/taskInput";
+import { createRowKey, type ServiceContext } from "../context";
+import { runUndoableAction } from "../database/undo";
+import { getTaskInput } from "../tasks/getTask";
+import { createTask, updateTask } from "../tasks/saveTask";
+
+export interface TaskDraft {
+  id: string;
+  /** Null for a new task. */
+  taskId: string | null;
+  /** Only the fields that differ from the stored task, or from `DEFAULT_TASK_INPUT`. */
+  changes: Partial<TaskInput>;
+}
+
+export interface EditorState {
+  baseInput: TaskInput;
+  draft: TaskDraft;
+  /** Whether `draft` was left by an earlier edit. */
+  isRestored: boolean;
+}
+
+async function findLatestDraft({ database, accountId }: ServiceContext, taskId: string | null) {
+  const row = await database
+    .selectFrom("drafts")
+    .select(["id", "content"])
+    .where("accountId", "=", accountId)
+    .where("taskId", "is", taskId)
+    .orderBy(sql`rowid`, "desc")
+    .executeTakeFirst();
+  return row && { id: row.id, taskId, changes: JSON.parse(row.content) as Partial<TaskInput> };
+}
+
+/**
+ * Resumes the latest draft of the task. `initialFields` that hold text start a draft of their own,
+ * so that neither text replaces the other.
+ */
+export async function loadEditorState(
+  context: ServiceContext,
+  taskId: string | null,
+  initialFields: Partial<TaskInput> = {},
+): Promise<EditorState> {
+  const hasInitialText = Boolean(initialFields.title || initialFields.body);
+  const storedDraft = hasInitialText ? undefined : await findLatestDraft(context, taskId);
+  return {
+    baseInput: taskId ? await getTaskInput(context, taskId) : DEFAULT_TASK_INPUT,
+    draft: storedDraft ?? { id: createRowKey(context).id, taskId, changes: initialFields },
+    isRestored: storedDraft !== undefined,
+  };
+}
+
+export async function storeDraft(context: ServiceContext, { id, taskId, changes }: TaskDraft) {
+  await context.database
+    .replaceInto("drafts")
+    .values({ accountId: context.accountId, id, taskId, content: JSON.stringify(changes) })
+    .execute();
+}
+
+export async function deleteDraft({ database, accountId }: ServiceContext, draftId: string) {
+  await database
+    .deleteFrom("drafts")
+    .where("accountId", "=", accountId)
+    .where("id", "=", draftId)
+    .execute();
+}
+
+/** Creates or updates the task and deletes its draft, in one transaction. */
+export function commitDraft(context: ServiceContext, { id, taskId, changes }: TaskDraft) {
+  return runUndoableAction(context, async (context) => {
+    await deleteDraft(context, id);
+    return taskId ? updateTask(context, taskId, changes) : createTask(context, changes);
+  });
+}

@@ -1,0 +1,28 @@
+import type { Account } from "../types/accounts";
+import type { Adapters } from "../types/adapters";
+import { resumeSession } from "./accounts/session";
+import type { DeviceContext } from "./context";
+import { openDatabase } from "./database/openDatabase";
+import { PREFERENCES_SETTING, type Preferences } from "./settings/preferences";
+import { getDeviceSetting } from "./settings/settings";
+import { purgeExpiredTasks } from "./tasks/recycleBin";
+
+export interface StartupState {
+  deviceContext: DeviceContext;
+  preferences: Preferences;
+  /** The account that stayed signed in. */
+  account: Account | null;
+}
+
+/** A step that fails, for example on a full disk, does not stop the app. It runs at every start. */
+const MAINTENANCE_STEPS = [purgeExpiredTasks];
+
+export async function startApp(adapters: Adapters): Promise<StartupState> {
+  const deviceContext = { adapters, database: await openDatabase(adapters.sqlite) };
+  for (const runStep of MAINTENANCE_STEPS) await runStep(deviceContext).catch(console.warn);
+  return {
+    deviceContext,
+    preferences: await getDeviceSetting(deviceContext, PREFERENCES_SETTING),
+    account: await resumeSession(deviceContext),
+  };
+}

@@ -1,0 +1,43 @@
+export interface ByteRange {
+  offset: number;
+  length: number;
+}
+
+/** Directory URIs have no trailing slash. Writes create missing parent directories. */
+export interface FileSystemAdapter {
+  /** Private to the app and excluded from system backups. It can change with an app update. */
+  dataDirectoryUri: string;
+  cacheDirectoryUri: string;
+  /** Returns null if the file does not exist. */
+  getFileSize(uri: string): Promise<number | null>;
+  /** Reads the whole file, or what it has of `range`. */
+  readBytes(uri: string, range?: ByteRange): Promise<Uint8Array>;
+  /** Replaces the file. A string is written as UTF-8. */
+  writeFile(uri: string, content: string | Uint8Array): Promise<void>;
+  /** Adds to a file that exists. */
+  appendFile(uri: string, content: string | Uint8Array): Promise<void>;
+  copyFile(sourceUri: string, destinationUri: string): Promise<void>;
+  /** Does nothing if the file does not exist. */
+  deleteFile(uri: string): Promise<void>;
+  /** Deletes the directory with its content, and does nothing if it does not exist. */
+  deleteDirectory(uri: string): Promise<void>;
+  /** Returns the names of the directory's direct entries, or none if it does not exist. */
+  listEntryNames(uri: string): Promise<string[]>;
+  /** Returns a URI that an image view can load. */
+  getDisplayUri(uri: string): Promise<string>;
+}
+
+/** A copy in the cache, which the caller deletes. Measure it: pickers may report no size. */
+export interface PickedFile {
+  uri: string;
+  fileName: string;
+  mime: string;
+}
+
+/** Moves files between the app and the rest of the phone. A cancelled pick returns null. */
+export interface FileExchangeAdapter {
+  pickFile(): Promise<PickedFile | null>;
+  pickImage(): Promise<PickedFile | null>;
+  /** Resolves in the same way whether the user shares the file or cancels. */
+  shareFile(uri: string, mime: string): Promise<void>;
+}
