@@ -31,7 +31,7 @@ function createPlatformProject(platform) {
     testMatch: ["<rootDir>/**/*.test.tsx", "<rootDir>/adapters/**/*.test.ts"],
     transform: { "\\.mjs$": "babel-jest" },
     transformIgnorePatterns: sharedOptions.transformIgnorePatterns,
-    resolver: "react-native-worklets/jest/resolver",
+    resolver: "<rootDir>/tests/support/resolver.js",
     setupFilesAfterEnv: [
       "<rootDir>/tests/support/setup.ts",
       "<rootDir>/tests/support/setupNative.ts",

@@ -28,7 +28,9 @@ export function PreferencesProvider({ initialPreferences, children }: Preference
 
   const { appearance } = preferences;
   const systemScheme = useColorScheme() === "dark" ? "dark" : "light";
-  useLayoutEffect(() => system.setColorScheme(appearance), [system, appearance]);
+  useLayoutEffect(() => {
+    system.setColorScheme(appearance);
+  }, [system, appearance]);
 
   const systemLanguage = matchLanguage(useLocales().map((locale) => locale.languageTag));
   const language = preferences.language === "system" ? systemLanguage : preferences.language;
