@@ -19,7 +19,7 @@ export function createStandIns<Host extends HostAdapters>(host: Host, clockOptio
     ...host,
     clock,
     crypto: webCrypto,
-    notifications: createFakeNotifications(),
+    notifications: createFakeNotifications(clock),
   };
   const failures = createFailureSwitch();
   return { adapters: failures.wrapAdapters(adapters), standIns: { ...adapters, failures } };

@@ -1,3 +1,4 @@
+import type { ClockAdapter } from "../../types/adapters";
 import type { NotificationAdapter, NotificationContent } from "../../types/adapters/notifications";
 
 interface FakeNotifications extends NotificationAdapter {
@@ -5,7 +6,7 @@ interface FakeNotifications extends NotificationAdapter {
   delivered: NotificationContent[];
 }
 
-export function createFakeNotifications(): FakeNotifications {
+export function createFakeNotifications(_clock: ClockAdapter): FakeNotifications {
   const fake: FakeNotifications = {
     isPermissionGranted: true,
     delivered: [],

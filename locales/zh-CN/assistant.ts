@@ -1,0 +1,3 @@
+import type { Messages, Translation } from "../types";
+
+export const assistant: Translation<Messages["assistant"]> = {};
