@@ -29,7 +29,9 @@ export function PreferencesProvider({ initialPreferences, children }: Preference
   const { appearance } = preferences;
   const systemScheme = useColorScheme() === "dark" ? "dark" : "light";
   useLayoutEffect(() => {
+    if (appearance === "system") return;
     system.setColorScheme(appearance);
+    return () => system.setColorScheme("system");
   }, [system, appearance]);
 
   const systemLanguage = matchLanguage(useLocales().map((locale) => locale.languageTag));

@@ -52,10 +52,5 @@ export function RecoveryCodeView({ recoveryCode, onConfirm }: RecoveryCodeViewPr
 }
 
 const styles = StyleSheet.create({
-  code: {
-    padding: SPACING.xs,
-    letterSpacing: 0.5,
-    textAlign: "center",
-    fontVariant: ["tabular-nums"],
-  },
+  code: { paddingVertical: SPACING.xs, fontSize: 17, textAlign: "center" },
 });

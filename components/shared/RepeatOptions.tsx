@@ -7,9 +7,8 @@ import { WEEKDAYS_FROM_MONDAY } from "../../lib/dates/calendarDate";
 import { describeRepeat } from "../../lib/tasks/describeSchedule";
 import type { Schedule } from "../../types/tasks";
 import { ListCard } from "../ui/Card";
-import { Chip } from "../ui/Chip";
-import { layout } from "../ui/layout";
 import { SectionTitle } from "../ui/SectionTitle";
+import { SegmentedControl } from "../ui/SegmentedControl";
 import { StepperRow } from "../ui/StepperRow";
 
 interface RepeatOptionsProps {
@@ -28,17 +27,14 @@ export function RepeatOptions({ schedule, onChange }: RepeatOptionsProps) {
       {schedule.scheduleKind === "weekly" && (
         <View>
           <SectionTitle title={t("tasks.schedule.weekday")} />
-          <View style={layout.chipGroup}>
-            {WEEKDAYS_FROM_MONDAY.map((repeatWeekday) => (
-              <Chip
-                key={repeatWeekday}
-                role="radio"
-                label={dates.formatWeekday(repeatWeekday)}
-                isSelected={repeatWeekday === schedule.repeatWeekday}
-                onPress={() => onChange({ repeatWeekday })}
-              />
-            ))}
-          </View>
+          <SegmentedControl
+            options={WEEKDAYS_FROM_MONDAY.map((value) => ({
+              value,
+              label: dates.formatWeekday(value),
+            }))}
+            selectedValue={schedule.repeatWeekday}
+            onSelect={(repeatWeekday) => onChange({ repeatWeekday })}
+          />
         </View>
       )}
       <ListCard>

@@ -1,0 +1,89 @@
+import {
+  dragFinger,
+  fillField,
+  getControl,
+  getRow,
+  swipeHorizontally,
+  tapButton,
+  tapControl,
+  tapRow,
+} from "./support/actions";
+import { expect, test } from "./support/test";
+
+async function createAccount(page) {
+  await tapButton(page, "Create account");
+  await fillField(page, "Username", "Ana");
+  await fillField(page, "Password", "secret");
+  await fillField(page, "Confirm password", "secret");
+  await tapButton(page, "Create account");
+  await tapButton(page, "I’ve saved it");
+}
+
+async function createTask(page, title, predecessorTitle) {
+  await tapButton(page, "New task");
+  await fillField(page, "Title", title);
+  if (predecessorTitle) {
+    await tapButton(page, "Waits for");
+    await page.getByRole("checkbox", { name: predecessorTitle }).tap();
+    await tapButton(page, "Done");
+  }
+  await tapButton(page, "Save");
+  await expect(getControl(page, "checkbox", title)).toBeVisible();
+}
+
+test("a new user's tasks, dependency and restored task are all there after a restart", async ({
+  page,
+  openApp,
+}) => {
+  await openApp("/", { data: "empty", account: null });
+  await createAccount(page);
+  await createTask(page, "Buy paint");
+  await createTask(page, "Paint the fence", "Buy paint");
+  await expect(getRow(page, "Paint the fence")).toHaveAccessibleName(/Waits for Buy paint/);
+
+  await tapControl(page, "checkbox", "Buy paint");
+  await expect(getControl(page, "button", "Completed, 1")).toBeVisible();
+  await swipeHorizontally(page, getRow(page, "Paint the fence"), -140);
+  await tapButton(page, "Delete");
+  await tapButton(page, "Settings");
+  await tapRow(page, "Recycle bin");
+  await tapButton(page, "Restore Paint the fence");
+  await expect(page.getByText("The recycle bin is empty")).toBeVisible();
+
+  await page.goto("/");
+  await fillField(page, "Password", "secret");
+  await tapButton(page, "Sign in");
+  await tapRow(page, "Paint the fence");
+  await expect(page.getByText("Waited for")).toBeVisible();
+});
+
+test("swiping right pins a task", async ({ page, openApp }) => {
+  await openApp();
+
+  await swipeHorizontally(page, getRow(page, "Draft slides"), 140);
+  await tapButton(page, "Pin");
+
+  await expect(getControl(page, "button", "Pinned, 1")).toBeVisible();
+});
+
+test("dragging a sheet down closes it", async ({ page, openApp }) => {
+  await page.emulateMedia({ reducedMotion: "reduce" });
+  await openApp("/settings");
+  await tapRow(page, "Appearance");
+  const { y } = await page.getByRole("dialog").boundingBox();
+
+  await dragFinger(page, { x: 195, y: y + 12 }, { x: 195, y: y + 180 });
+
+  await expect(page.getByRole("dialog")).toHaveCount(0);
+});
+
+test("a list of 10,000 tasks loads the next section as it scrolls", async ({ page, openApp }) => {
+  await openApp("/", { data: "generated" });
+  await expect(getRow(page, "Overdue, ")).toBeVisible();
+  await page.mouse.move(195, 500);
+
+  await expect(async () => {
+    await page.mouse.wheel(0, 500);
+    await expect(getRow(page, "Today, ")).toBeAttached({ timeout: 200 });
+  }).toPass({ intervals: [0] });
+});
