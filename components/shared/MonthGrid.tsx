@@ -2,24 +2,21 @@ import ChevronLeft from "lucide-react-native/icons/chevron-left";
 import ChevronRight from "lucide-react-native/icons/chevron-right";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
-import { MIN_TOUCH_SIZE, RADIUS, SPACING, type ColorName } from "../../constants/design/tokens";
+import { StyleSheet, View } from "react-native";
+import { SPACING } from "../../constants/design/tokens";
 import { useDates } from "../../contexts/DateContext";
-import { createStyleHook } from "../../contexts/ThemeContext";
 import {
   addMonths,
   getMonthStart,
   listMonthWeeks,
   WEEKDAYS_FROM_MONDAY,
 } from "../../lib/dates/calendarDate";
+import type { DayCounts } from "../../types/calendar";
 import type { CalendarDate } from "../../types/dates";
 import { IconButton } from "../ui/IconButton";
 import { layout } from "../ui/layout";
 import { Text } from "../ui/Text";
-import { Touchable } from "../ui/Touchable";
-
-/** Seven columns leave no room for larger text. */
-const MAX_GRID_FONT_SCALE = 1.3;
+import { MAX_GRID_FONT_SCALE, MonthGridCell } from "./MonthGridCell";
 
 interface MonthHeaderProps {
   /** The first day of the month. */
@@ -32,8 +29,14 @@ export function MonthHeader({ month, onChangeMonth, children }: MonthHeaderProps
   const { t } = useTranslation();
   const { formatDate } = useDates();
   return (
-    <View style={useStyles().row}>
-      <Text role="heading" aria-level={2} variant="heading" style={layout.fill}>
+    <View style={styles.row}>
+      <Text
+        role="heading"
+        aria-level={2}
+        variant="heading"
+        maxFontSizeMultiplier={MAX_GRID_FONT_SCALE}
+        style={layout.fill}
+      >
         {formatDate(month, "monthYear")}
       </Text>
       {children}
@@ -58,18 +61,12 @@ interface MonthGridProps {
   month: CalendarDate;
   selectedDate: CalendarDate | null;
   onSelectDate: (date: CalendarDate) => void;
+  /** Adds room for a count dot below each day. */
+  countsByDate?: Record<CalendarDate, DayCounts>;
 }
 
-export function MonthGrid({ month, selectedDate, onSelectDate }: MonthGridProps) {
-  const styles = useStyles();
-  const { today, formatDate, formatWeekday } = useDates();
-
-  function getDayColor(date: CalendarDate): ColorName {
-    if (date === selectedDate) return "onPrimary";
-    if (date === today) return "accent";
-    return getMonthStart(date) === month ? "text" : "hint";
-  }
-
+export function MonthGrid({ month, selectedDate, onSelectDate, countsByDate }: MonthGridProps) {
+  const { formatWeekday } = useDates();
   return (
     <View>
       <View aria-hidden style={styles.row}>
@@ -88,31 +85,15 @@ export function MonthGrid({ month, selectedDate, onSelectDate }: MonthGridProps)
       {listMonthWeeks(month).map((week) => (
         <View key={week[0]} style={styles.row}>
           {week.map((date) => (
-            <Touchable
+            <MonthGridCell
               key={date}
-              role="radio"
-              aria-label={formatDate(date, "fullDate")}
-              aria-checked={date === selectedDate}
-              onPress={() => onSelectDate(date)}
-              style={[layout.center, styles.cell]}
-            >
-              <View
-                style={[
-                  layout.center,
-                  styles.day,
-                  date === today && styles.today,
-                  date === selectedDate && styles.selected,
-                ]}
-              >
-                <Text
-                  variant={getMonthStart(date) === month ? "bodyStrong" : "body"}
-                  color={getDayColor(date)}
-                  maxFontSizeMultiplier={MAX_GRID_FONT_SCALE}
-                >
-                  {Number(date.slice(8))}
-                </Text>
-              </View>
-            </Touchable>
+              date={date}
+              isInMonth={getMonthStart(date) === month}
+              isSelected={date === selectedDate}
+              hasCountSlot={countsByDate !== undefined}
+              counts={countsByDate?.[date]}
+              onSelectDate={onSelectDate}
+            />
           ))}
         </View>
       ))}
@@ -120,17 +101,7 @@ export function MonthGrid({ month, selectedDate, onSelectDate }: MonthGridProps)
   );
 }
 
-const useStyles = createStyleHook((colors) => ({
+const styles = StyleSheet.create({
   row: { flexDirection: "row", alignItems: "center" },
   weekday: { flex: 1, paddingVertical: SPACING.xs, textAlign: "center" },
-  cell: { flex: 1, minHeight: MIN_TOUCH_SIZE },
-  day: {
-    width: 32,
-    height: 32,
-    borderWidth: 1.5,
-    borderColor: colors.transparent,
-    borderRadius: RADIUS.pill,
-  },
-  today: { borderColor: colors.accent },
-  selected: { borderColor: colors.primary, backgroundColor: colors.primary },
-}));
+});

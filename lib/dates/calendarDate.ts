@@ -46,6 +46,10 @@ export function getWeekday(date: CalendarDate): number {
   return (((toDayNumber(date) + EPOCH_WEEKDAY) % 7) + 7) % 7;
 }
 
+export function isWeekend(date: CalendarDate): boolean {
+  return [0, 6].includes(getWeekday(date));
+}
+
 /** Returns the first `weekday` on or after `date`. */
 export function getNextWeekday(date: CalendarDate, weekday: number): CalendarDate {
   return addDays(date, (weekday - getWeekday(date) + 7) % 7);
@@ -62,6 +66,10 @@ export function getWeekStart(date: CalendarDate): CalendarDate {
 
 export function getMonthStart(date: CalendarDate): CalendarDate {
   return `${date.slice(0, 7)}-01`;
+}
+
+export function getMonthEnd(date: CalendarDate): CalendarDate {
+  return addDays(addMonths(getMonthStart(date), 1), -1);
 }
 
 /** Returns the Monday-first weeks that cover the month of `date`. */

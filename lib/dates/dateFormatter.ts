@@ -4,7 +4,7 @@ import { zhCN } from "date-fns/locale/zh-CN";
 import type { TFunction } from "i18next";
 import type { Messages } from "../../locales/types";
 import type { CalendarDate, Instant, TimeOfDay } from "../../types/dates";
-import { countDaysBetween, getNextWeekday } from "./calendarDate";
+import { countDaysBetween, countMonthsBetween, getNextWeekday } from "./calendarDate";
 import { NEUTRAL_DATE, toCalendarDate, toLocalDateTime, toTimeOfDay } from "./localTime";
 
 type DatePattern = keyof Messages["dates"]["patterns"];
@@ -26,6 +26,21 @@ export function createDateFormatter({ t, language, today, is24HourClock }: Forma
   /** "Jan 14", with the year if it is not the current one. */
   function formatShortDate(date: CalendarDate): string {
     return formatDate(date, date.slice(0, 4) === today.slice(0, 4) ? "monthDay" : "monthDayYear");
+  }
+
+  /** "Jan 14 – 17" or "Dec 28 – Jan 3". */
+  function formatMonthDayRange(fromDate: CalendarDate, toDate: CalendarDate): string {
+    const toPattern = countMonthsBetween(fromDate, toDate) === 0 ? "day" : "monthDay";
+    return `${formatDate(fromDate, "monthDay")} – ${formatDate(toDate, toPattern)}`;
+  }
+
+  /** One date or a range, with both years if either is not the current one. */
+  function formatDateRange(fromDate: CalendarDate, toDate: CalendarDate): string {
+    if (fromDate === toDate) return formatShortDate(fromDate);
+    if (![fromDate, toDate].every((date) => date.slice(0, 4) === today.slice(0, 4))) {
+      return `${formatDate(fromDate, "monthDayYear")} – ${formatDate(toDate, "monthDayYear")}`;
+    }
+    return formatMonthDayRange(fromDate, toDate);
   }
 
   /** "Yesterday", "Today", "Tomorrow", a weekday within the next six days, or a short date. */
@@ -58,6 +73,8 @@ export function createDateFormatter({ t, language, today, is24HourClock }: Forma
   return {
     formatDate,
     formatShortDate,
+    formatMonthDayRange,
+    formatDateRange,
     formatRelativeDate,
     formatWeekday,
     formatTime,

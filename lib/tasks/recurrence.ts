@@ -7,6 +7,7 @@ import {
   countMonthsBetween,
   getNextWeekday,
   getWeekday,
+  isWeekend,
 } from "../dates/calendarDate";
 
 /** Occurrence number `index` falls `index * step` units after `firstDate`. */
@@ -62,11 +63,14 @@ function getFirstIndexFrom(rule: RepeatRule, date: CalendarDate): number {
   return getDateAtIndex(rule, index) < date ? index + 1 : index;
 }
 
+function isSkippedDate(rule: RepeatRule, date: CalendarDate): boolean {
+  return rule.shouldSkipWeekends && isWeekend(date);
+}
+
 /** Returns the first occurrence on or after `fromDate`. */
 export function getNextOccurrenceDate(rule: RepeatRule, fromDate: CalendarDate): CalendarDate {
   const date = getDateAtIndex(rule, getFirstIndexFrom(rule, fromDate));
-  const isSkipped = rule.shouldSkipWeekends && [0, 6].includes(getWeekday(date));
-  return isSkipped ? getNextWeekday(date, 1) : date;
+  return isSkippedDate(rule, date) ? getNextWeekday(date, 1) : date;
 }
 
 /** Both bounds are inclusive. */
@@ -76,10 +80,10 @@ export function listOccurrenceDates(
   toDate: CalendarDate,
 ): CalendarDate[] {
   const dates: CalendarDate[] = [];
-  let date = getNextOccurrenceDate(rule, fromDate);
-  while (date <= toDate) {
-    dates.push(date);
-    date = getNextOccurrenceDate(rule, addDays(date, 1));
+  const lastIndex = getFirstIndexFrom(rule, toDate);
+  for (let index = getFirstIndexFrom(rule, fromDate); index <= lastIndex; index++) {
+    const date = getDateAtIndex(rule, index);
+    if (date <= toDate && !isSkippedDate(rule, date)) dates.push(date);
   }
   return dates;
 }

@@ -59,6 +59,14 @@ export const dates = {
   time: "Time",
   /** date-fns format patterns. */
   patterns: {
+    day: "d",
+    month: "MMMM",
+    shortMonth: "MMM",
+    shortMonthYear: "MMM yyyy",
+    quarter: "QQQ",
+    quarterYear: "QQQ yyyy",
+    year: "yyyy",
+    weekdayShortMonthDay: "EEEE, MMM d",
     monthDay: "MMM d",
     monthDayYear: "MMM d, yyyy",
     monthYear: "MMMM yyyy",

@@ -46,6 +46,13 @@ export const TASK_STATEMENTS = [
   "create index tasks_parent on tasks (accountId, parentId) where parentId is not null",
   `create index tasks_repeating on tasks (accountId, occurrenceComputedOn)
     where occurrenceComputedOn is not null`,
+  // Covers the calendar's counts.
+  `create index tasks_due on tasks (accountId, dueDate, status, deletedAt)
+    where dueDate is not null and deletedAt is null`,
+  // Covers the order of the Gantt chart's rows.
+  `create index tasks_timeline on tasks
+    (accountId, coalesce(startDate, dueDate), dueDate, createdAt, id, startDate, deletedAt)
+    where dueDate is not null and deletedAt is null`,
   defineAccountTable(
     "occurrences",
     `taskId text not null,

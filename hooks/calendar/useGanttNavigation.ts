@@ -1,0 +1,69 @@
+import { useCallback, type RefObject } from "react";
+import type { ScrollView } from "react-native";
+import { useReducedMotion } from "react-native-reanimated";
+import { useAccount } from "../../contexts/AccountContext";
+import { useDates } from "../../contexts/DateContext";
+import { useFeedback } from "../../contexts/FeedbackContext";
+import { ROW_HEIGHT } from "../../lib/calendar/ganttGeometry";
+import { toDayRange } from "../../lib/calendar/taskDates";
+import { compareRanges, getRangeAround } from "../../lib/calendar/timeline";
+import { fromDayNumber, toDayNumber } from "../../lib/dates/calendarDate";
+import { getErrorMessage } from "../../lib/getErrorMessage";
+import { findRowIndexNearDate } from "../../services/calendar/ganttRows";
+import type { TaskDates } from "../../types/calendar";
+import type { CalendarDate } from "../../types/dates";
+import type { RowWindow } from "./useRowWindow";
+import type { Timeline } from "./useTimeline";
+
+/** Scrolls the Gantt chart's two axes together, so that a jump never ends on an empty area. */
+export function useGanttNavigation(
+  { viewport, zoom, scrollToDay }: Timeline,
+  { rowIds, rowIndexById, visibleBars }: RowWindow,
+  scrollViewRef: RefObject<ScrollView | null>,
+) {
+  const { serviceContext } = useAccount();
+  const { today } = useDates();
+  const { showToast } = useFeedback();
+  const isMotionReduced = useReducedMotion();
+
+  function scrollToRow(rowIndex: number) {
+    scrollViewRef.current?.scrollTo({ y: rowIndex * ROW_HEIGHT, animated: !isMotionReduced });
+  }
+
+  function scrollToRowsNear(date: CalendarDate) {
+    findRowIndexNearDate(serviceContext, rowIds, date).then(scrollToRow, (error: unknown) =>
+      showToast({ message: getErrorMessage(error, "common.errors.loadFailed"), isError: true }),
+    );
+  }
+
+  /** Scrolls to the rows of `centerDay`, unless a visible row has a bar around it. */
+  function followDay(centerDay: number) {
+    const range = getRangeAround(centerDay, viewport.width, zoom);
+    if (visibleBars.some((bar) => compareRanges(toDayRange(bar), range) === "overlapping")) return;
+    scrollToRowsNear(fromDayNumber(Math.floor(centerDay)));
+  }
+
+  function revealDay(centerDay: number) {
+    scrollToDay(centerDay);
+    followDay(centerDay);
+  }
+
+  function revealToday() {
+    scrollToDay(toDayNumber(today) + 0.5);
+    scrollToRowsNear(today);
+  }
+
+  /** Puts the bar's start a sixth of the way across the viewport. Stable between zoom changes. */
+  const revealBar = useCallback(
+    (dates: TaskDates) =>
+      scrollToDay(toDayRange(dates).firstDay + viewport.width / 3 / viewport.dayWidth),
+    [scrollToDay, viewport],
+  );
+
+  function revealTask(task: TaskDates & { id: string }) {
+    revealBar(task);
+    scrollToRow(rowIndexById.get(task.id) ?? 0);
+  }
+
+  return { followDay, revealDay, revealToday, revealBar, revealTask };
+}
