@@ -12,7 +12,7 @@ import { TimelineLayer } from "./TimelineLayer";
 
 const ARROW_COLORS = {
   normal: "secondary",
-  conflict: "high",
+  conflict: "destructive",
   critical: "urgent",
   dimmed: "border",
 } satisfies Record<string, ColorName>;

@@ -24,19 +24,22 @@ import { GanttBarSheet } from "./GanttBarSheet";
 import { GanttGrid } from "./GanttGrid";
 import { GanttRows } from "./GanttRows";
 
+/** "Today" appears when the chart is more than this many rows from today's tasks. */
+const NEAR_ROW_COUNT = 20;
+
 interface GanttChartProps {
   timeline: Timeline;
   rowIds: readonly string[];
-  initialRowIndex: number;
+  todayRowIndex: number;
 }
 
-export function GanttChart({ timeline, rowIds, initialRowIndex }: GanttChartProps) {
+export function GanttChart({ timeline, rowIds, todayRowIndex }: GanttChartProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const todayDay = toDayNumber(useDates().today);
   const scrollViewRef = useRef<ScrollView>(null);
   const hasInitialOffsetRef = useRef(false);
-  const rowWindow = useRowWindow(rowIds, initialRowIndex);
+  const rowWindow = useRowWindow(rowIds, todayRowIndex);
   const navigation = useGanttNavigation(timeline, rowWindow, scrollViewRef);
   const { draftMove, setDraftMove, commitMove, reschedulePrompt } = useBarRescheduling();
   const criticalPath = useCriticalPath().data;
@@ -45,11 +48,12 @@ export function GanttChart({ timeline, rowIds, initialRowIndex }: GanttChartProp
   const [footerHeight, setFooterHeight] = useState(0);
   const { zoom, visibleRange } = timeline;
   const isTodayVisible = visibleRange.firstDay <= todayDay && todayDay <= visibleRange.lastDay;
+  const isNearTodayRow = Math.abs(rowWindow.topIndex - todayRowIndex) <= NEAR_ROW_COUNT;
 
   function applyInitialOffset() {
     if (hasInitialOffsetRef.current) return;
     hasInitialOffsetRef.current = true;
-    scrollViewRef.current?.scrollTo({ y: initialRowIndex * ROW_HEIGHT, animated: false });
+    scrollViewRef.current?.scrollTo({ y: todayRowIndex * ROW_HEIGHT, animated: false });
   }
 
   function toggleCriticalPath() {
@@ -104,7 +108,7 @@ export function GanttChart({ timeline, rowIds, initialRowIndex }: GanttChartProp
         onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
         style={styles.footer}
       >
-        {!isTodayVisible && (
+        {!(isTodayVisible && isNearTodayRow) && (
           <View style={styles.todayButton}>
             <Chip
               isSelected

@@ -3,24 +3,19 @@ import { useDates } from "../../contexts/DateContext";
 import { createStyleHook } from "../../contexts/ThemeContext";
 import type { Timeline } from "../../hooks/calendar/useTimeline";
 import { getRangeFrame } from "../../lib/calendar/ganttGeometry";
-import { listPeriods, type ZoomLevel } from "../../lib/calendar/timeline";
+import { listPeriods, MINOR_PERIODS, type ZoomLevel } from "../../lib/calendar/timeline";
 import { toDayNumber } from "../../lib/dates/calendarDate";
 import { TimelineLayer } from "./TimelineLayer";
 
 const TODAY_LINE_WIDTH = 2;
-const MINOR_PERIODS: Partial<Record<ZoomLevel, ZoomLevel>> = {
-  month: "week",
-  quarter: "month",
-  year: "quarter",
-};
 
 /** The weekends, the period lines and the marker for today, behind the rows. */
 export function GanttGrid({ timeline: { viewport, renderedRange, zoom } }: { timeline: Timeline }) {
   const styles = useStyles();
   const todayDay = toDayNumber(useDates().today);
   const todayFrame = getRangeFrame({ firstDay: todayDay, lastDay: todayDay }, viewport);
-  const shadedWeeks = zoom === "day" || zoom === "week" ? listPeriods(renderedRange, "week") : [];
   const minorPeriod = MINOR_PERIODS[zoom];
+  const shadedWeeks = minorPeriod === "day" ? listPeriods(renderedRange, "week") : [];
 
   function renderLines(periodZoom: ZoomLevel) {
     return listPeriods(renderedRange, periodZoom).map((period) => (
@@ -49,7 +44,7 @@ export function GanttGrid({ timeline: { viewport, renderedRange, zoom } }: { tim
         />
       ))}
       <View style={[styles.column, styles.today, todayFrame]} />
-      {minorPeriod && renderLines(minorPeriod)}
+      {minorPeriod !== "day" && renderLines(minorPeriod)}
       {renderLines(zoom)}
       {zoom !== "day" && (
         <View

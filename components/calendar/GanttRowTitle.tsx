@@ -10,7 +10,7 @@ import type { RangePosition } from "../../lib/calendar/timeline";
 import { Icon } from "../ui/Icon";
 import { layout } from "../ui/layout";
 import { Text } from "../ui/Text";
-import { MAX_CHART_FONT_SCALE } from "./TimelineLayer";
+import { MAX_CHART_FONT_SCALE, toViewportX } from "./TimelineLayer";
 
 const EDGE_MARGIN = SPACING.sm;
 const TEXT_COLORS = { normal: "text", muted: "secondary", tooltip: "onToast" } as const;
@@ -33,12 +33,11 @@ export function GanttRowTitle({
   barPosition,
   viewport,
 }: GanttRowTitleProps) {
-  const { centerDay, originDay, dayWidth, width } = viewport;
   const styles = useStyles();
   const titleWidth = useSharedValue(0);
   const stickyStyle = useAnimatedStyle(() => {
-    const barX = barLeft + width / 2 - (centerDay.get() - originDay) * dayWidth;
-    const maxX = width - titleWidth.get() - EDGE_MARGIN;
+    const barX = toViewportX(barLeft, viewport);
+    const maxX = viewport.width - titleWidth.get() - EDGE_MARGIN;
     return { transform: [{ translateX: Math.max(EDGE_MARGIN, Math.min(barX, maxX)) }] };
   });
 

@@ -43,7 +43,7 @@ export function GanttView({ viewSwitch }: { viewSwitch: ReactNode }) {
       <QueryContent query={rowsQuery}>
         {({ rowIds, todayRowIndex }) =>
           rowIds.length > 0 ? (
-            <GanttChart timeline={timeline} rowIds={rowIds} initialRowIndex={todayRowIndex} />
+            <GanttChart timeline={timeline} rowIds={rowIds} todayRowIndex={todayRowIndex} />
           ) : (
             <StateMessage
               icon={ChartGantt}

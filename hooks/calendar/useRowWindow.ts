@@ -43,6 +43,7 @@ export function useRowWindow(latestRowIds: readonly string[], initialRowIndex: n
   return {
     rowIds,
     rowIndexById,
+    topIndex,
     windowQuery,
     renderedRows,
     renderedBounds: { top: startIndex * ROW_HEIGHT, bottom: endIndex * ROW_HEIGHT },

@@ -61,33 +61,43 @@ export function findLongestChain(
   return { taskIds: taskIds.reverse(), dayCount: longestChain.dayCount };
 }
 
-/** Maps each id in `idPairs` to its connected component. Connected ids share one array. */
-function findComponents(idPairs: readonly (readonly [string, string])[]) {
-  const componentById = new Map<string, string[]>();
-  function getComponent(id: string): string[] {
-    const component = componentById.get(id) ?? [id];
-    componentById.set(id, component);
-    return component;
+type IdPair = readonly [string, string];
+
+/** Returns, for each task, the index of the first task that `idPairs` connect it to (union-find). */
+function findRootIndexes(taskIds: readonly string[], idPairs: readonly IdPair[]): number[] {
+  const indexById = new Map<string, number>();
+  taskIds.forEach((taskId, index) => indexById.set(taskId, index));
+  const parentIndexes = [...indexById.values()];
+
+  function findRootIndex(index: number): number {
+    let rootIndex = index;
+    while (parentIndexes[rootIndex] !== rootIndex) rootIndex = parentIndexes[rootIndex] as number;
+    parentIndexes[index] = rootIndex;
+    return rootIndex;
   }
 
   for (const idPair of idPairs) {
-    const first = getComponent(idPair[0]);
-    const second = getComponent(idPair[1]);
-    if (first === second) continue;
-    const larger = first.length >= second.length ? first : second;
-    for (const id of larger === first ? second : first) {
-      larger.push(id);
-      componentById.set(id, larger);
-    }
+    const firstIndex = indexById.get(idPair[0]);
+    const secondIndex = indexById.get(idPair[1]);
+    if (firstIndex === undefined || secondIndex === undefined) continue;
+    const firstRoot = findRootIndex(firstIndex);
+    const secondRoot = findRootIndex(secondIndex);
+    parentIndexes[Math.max(firstRoot, secondRoot)] = Math.min(firstRoot, secondRoot);
   }
-  return componentById;
+  return parentIndexes.map(findRootIndex);
 }
 
 /** Moves the tasks that `idPairs` connect up to the first of them, and otherwise keeps the order. */
 export function groupConnectedTasks(
   taskIds: readonly string[],
-  idPairs: readonly (readonly [string, string])[],
+  idPairs: readonly IdPair[],
 ): string[] {
-  const componentById = findComponents(idPairs);
-  return [...groupBy(taskIds, (id) => componentById.get(id) ?? id).values()].flat();
+  const groupsByRootIndex = new Array<string[]>(taskIds.length);
+  findRootIndexes(taskIds, idPairs).forEach((rootIndex, index) => {
+    (groupsByRootIndex[rootIndex] ??= []).push(taskIds[index] as string);
+  });
+  const groupedIds: string[] = [];
+  // `flat` takes several times as long.
+  groupsByRootIndex.forEach((group) => groupedIds.push(...group));
+  return groupedIds;
 }

@@ -63,19 +63,22 @@ export function routeArrow(from: ArrowEnd, to: ArrowEnd, scale: TimeScale, clipB
   const toY = to.rowIndex * ROW_HEIGHT + BAR_TOP + BAR_HEIGHT / 2;
   const exitX = fromBar.left + Math.max(fromBar.width / 2, fromBar.width - ARROW_INDENT);
   const verticalX = Math.min(exitX, toX - ARROW_INDENT);
-  const fromX = Math.max(fromBar.left, verticalX);
+  const fromX = Math.max(fromBar.left + Math.min(fromBar.width / 2, ARROW_HEAD_LENGTH), verticalX);
+  // An arrow that must go back does so below the bar, clear of any arrow that enters it.
+  const detourY = fromX === verticalX ? fromY : (from.rowIndex + 1) * ROW_HEIGHT;
 
   const left = Math.max(clipBounds.left, verticalX - ARROW_HEAD_LENGTH);
-  const right = Math.min(clipBounds.right, Math.max(fromX, toX));
+  const right = Math.min(clipBounds.right, Math.max(fromX + ARROW_HEAD_LENGTH, toX));
   const top = Math.max(clipBounds.top, Math.min(fromY, toY) - ARROW_HEAD_LENGTH);
-  const bottom = Math.min(clipBounds.bottom, Math.max(fromY, toY) + ARROW_HEAD_LENGTH);
+  const bottom = Math.min(clipBounds.bottom, Math.max(detourY, toY) + ARROW_HEAD_LENGTH);
   if (left >= right || top >= bottom) return null;
 
   const formatPoint = (x: number, y: number) => `${(x - left).toFixed(1)} ${y - top}`;
   const headX = toX - ARROW_HEAD_LENGTH;
   const linePath = [
     `M ${formatPoint(fromX, fromY)}`,
-    `L ${formatPoint(verticalX, fromY)}`,
+    `L ${formatPoint(fromX, detourY)}`,
+    `L ${formatPoint(verticalX, detourY)}`,
     `L ${formatPoint(verticalX, toY - Math.sign(toY - fromY) * ARROW_CORNER_RADIUS)}`,
     `Q ${formatPoint(verticalX, toY)} ${formatPoint(verticalX + ARROW_CORNER_RADIUS, toY)}`,
     `L ${formatPoint(headX, toY)}`,

@@ -1,9 +1,9 @@
 import type { TFunction } from "i18next";
 import type { DayRange, GanttBar, TaskDates } from "../../types/calendar";
-import { addMonths, fromDayNumber, WEEKDAYS_FROM_MONDAY } from "../dates/calendarDate";
+import { fromDayNumber } from "../dates/calendarDate";
 import type { DateFormatter } from "../dates/dateFormatter";
 import { countTaskDays, getFirstDate } from "./taskDates";
-import type { ZoomLevel } from "./timeline";
+import { MINOR_PERIODS, type ZoomLevel } from "./timeline";
 
 export function describeVisibleRange(range: DayRange, zoom: ZoomLevel, dates: DateFormatter) {
   const fromDate = fromDayNumber(range.firstDay);
@@ -12,52 +12,27 @@ export function describeVisibleRange(range: DayRange, zoom: ZoomLevel, dates: Da
   return [fromDate, toDate].map((date) => dates.formatDate(date, "shortMonthYear")).join(" – ");
 }
 
-interface PeriodLabels {
-  label: string;
-  /** Spread evenly above the label. */
-  captions: string[];
-  /** What a screen reader says, where `label` is not enough. */
-  description?: string;
+const PERIOD_PATTERNS = { month: "monthYear", quarter: "quarterYear", year: "year" } as const;
+const CAPTION_PATTERNS = { day: "weekdayNarrow", month: "shortMonth", quarter: "quarter" } as const;
+
+function formatDayOfMonth(dayNumber: number): string {
+  return String(Number(fromDayNumber(dayNumber).slice(8)));
 }
 
-export function getPeriodLabels(
-  period: DayRange,
-  zoom: ZoomLevel,
-  dates: DateFormatter,
-): PeriodLabels {
-  const { formatDate, formatWeekday } = dates;
+/** The axis label of a period of `zoom`. */
+export function getPeriodLabel(period: DayRange, zoom: ZoomLevel, dates: DateFormatter): string {
   const firstDate = fromDayNumber(period.firstDay);
-  const lastDate = fromDayNumber(period.lastDay);
-  switch (zoom) {
-    case "day":
-      return {
-        label: String(Number(firstDate.slice(8))),
-        captions: [formatDate(firstDate, "weekdayNarrow")],
-        description: formatDate(firstDate, "fullDate"),
-      };
-    case "week":
-      return {
-        label: dates.formatMonthDayRange(firstDate, lastDate),
-        captions: WEEKDAYS_FROM_MONDAY.map((weekday) => formatWeekday(weekday, "weekdayNarrow")),
-        description: dates.formatDateRange(firstDate, lastDate),
-      };
-    case "month":
-      return {
-        label: formatDate(firstDate, "month"),
-        captions: [formatDate(firstDate, "year")],
-        description: formatDate(firstDate, "monthYear"),
-      };
-    case "quarter":
-      return {
-        label: formatDate(firstDate, "quarterYear"),
-        captions: [0, 1, 2].map((offset) => formatDate(addMonths(firstDate, offset), "shortMonth")),
-      };
-    case "year":
-      return {
-        label: formatDate(firstDate, "year"),
-        captions: [0, 3, 6, 9].map((offset) => formatDate(addMonths(firstDate, offset), "quarter")),
-      };
-  }
+  if (zoom === "day") return formatDayOfMonth(period.firstDay);
+  if (zoom === "week") return dates.formatMonthDayRange(firstDate, fromDayNumber(period.lastDay));
+  return dates.formatDate(firstDate, PERIOD_PATTERNS[zoom]);
+}
+
+/** The axis caption of a minor period of `zoom`. */
+export function getPeriodCaption(period: DayRange, zoom: ZoomLevel, dates: DateFormatter): string {
+  const minorPeriod = MINOR_PERIODS[zoom];
+  if (minorPeriod === "week")
+    return [period.firstDay, period.lastDay].map(formatDayOfMonth).join("–");
+  return dates.formatDate(fromDayNumber(period.firstDay), CAPTION_PATTERNS[minorPeriod]);
 }
 
 /** "Jan 11 – 12 · 2 days". */

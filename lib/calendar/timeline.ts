@@ -22,6 +22,15 @@ export const DAY_WIDTHS: Record<ZoomLevel, number> = {
   year: 0.7,
 };
 
+/** The periods that subdivide those of each zoom level. */
+export const MINOR_PERIODS = {
+  day: "day",
+  week: "day",
+  month: "week",
+  quarter: "month",
+  year: "quarter",
+} as const satisfies Record<ZoomLevel, ZoomLevel>;
+
 const MONTH_COUNTS = { month: 1, quarter: 3, year: 12 };
 
 function getPeriodStart(date: CalendarDate, zoom: ZoomLevel): CalendarDate {

@@ -64,14 +64,15 @@ export function applyTaskMoves(context: ServiceContext, moves: readonly TaskMove
       }
     }
 
-    await sql`update tasks
-      set scheduleKind = 'date', startDate = moved.startDate, dueDate = moved.dueDate,
-        updatedAt = ${getCurrentInstant(context)}
-      from (select tasks.rowid as taskRowId,
+    // Without `materialized`, SQLite parses the list of moves once for each task of the account.
+    await sql`with moved as materialized (
+        select tasks.rowid as taskRowId,
           move.value ->> 'startDate' as startDate, move.value ->> 'dueDate' as dueDate
         from json_each(${JSON.stringify(moves)}) as move cross join tasks
           on tasks.accountId = ${context.accountId} and tasks.id = move.value ->> 'taskId'
-        where ${IS_OPEN_SQL} and tasks.dueDate is not null) as moved
-      where tasks.rowid = moved.taskRowId`.execute(context.database);
+        where ${IS_OPEN_SQL} and tasks.dueDate is not null)
+      update tasks set scheduleKind = 'date', startDate = moved.startDate, dueDate = moved.dueDate,
+        updatedAt = ${getCurrentInstant(context)}
+      from moved where tasks.rowid = moved.taskRowId`.execute(context.database);
   });
 }

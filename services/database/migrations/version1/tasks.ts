@@ -46,8 +46,8 @@ export const TASK_STATEMENTS = [
   "create index tasks_parent on tasks (accountId, parentId) where parentId is not null",
   `create index tasks_repeating on tasks (accountId, occurrenceComputedOn)
     where occurrenceComputedOn is not null`,
-  // Covers the calendar's counts.
-  `create index tasks_due on tasks (accountId, dueDate, status, deletedAt)
+  // Covers the calendar's counts and the ids of a day's tasks.
+  `create index tasks_due on tasks (accountId, dueDate, status, deletedAt, id)
     where dueDate is not null and deletedAt is null`,
   // Covers the order of the Gantt chart's rows.
   `create index tasks_timeline on tasks
