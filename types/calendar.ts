@@ -18,6 +18,8 @@ export interface DateChange {
   taskId: string;
   startDate: CalendarDate | null;
   dueDate: CalendarDate | null;
+  /** For an edit of one task that also sets its dependencies. These replace the stored ones. */
+  successorIds?: readonly string[];
 }
 
 export interface TaskMove extends TaskDates {

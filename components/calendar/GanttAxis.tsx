@@ -1,3 +1,4 @@
+import { memo } from "react";
 import { View } from "react-native";
 import Animated from "react-native-reanimated";
 import { createStyleHook } from "../../contexts/ThemeContext";
@@ -13,7 +14,7 @@ interface GanttAxisProps {
   onSelectDay: (centerDay: number) => void;
 }
 
-export function GanttAxis({ timeline, onSelectDay }: GanttAxisProps) {
+export const GanttAxis = memo(function GanttAxis({ timeline, onSelectDay }: GanttAxisProps) {
   const { viewport, renderedRange, zoom } = timeline;
   const styles = useStyles();
   const scrollStyle = useScrollStyle(viewport);
@@ -41,7 +42,7 @@ export function GanttAxis({ timeline, onSelectDay }: GanttAxisProps) {
       </Animated.View>
     </View>
   );
-}
+});
 
 const useStyles = createStyleHook((colors) => ({
   axis: {

@@ -1,3 +1,4 @@
+import { memo } from "react";
 import { View } from "react-native";
 import { useDates } from "../../contexts/DateContext";
 import { createStyleHook } from "../../contexts/ThemeContext";
@@ -10,7 +11,11 @@ import { TimelineLayer } from "./TimelineLayer";
 const TODAY_LINE_WIDTH = 2;
 
 /** The weekends, the period lines and the marker for today, behind the rows. */
-export function GanttGrid({ timeline: { viewport, renderedRange, zoom } }: { timeline: Timeline }) {
+export const GanttGrid = memo(function GanttGrid({
+  timeline: { viewport, renderedRange, zoom },
+}: {
+  timeline: Timeline;
+}) {
   const styles = useStyles();
   const todayDay = toDayNumber(useDates().today);
   const todayFrame = getRangeFrame({ firstDay: todayDay, lastDay: todayDay }, viewport);
@@ -57,14 +62,14 @@ export function GanttGrid({ timeline: { viewport, renderedRange, zoom } }: { tim
       )}
     </TimelineLayer>
   );
-}
+});
 
 const useStyles = createStyleHook((colors) => ({
   column: { position: "absolute", top: 0, bottom: 0 },
   line: { width: 1, backgroundColor: colors.border },
   minorLine: { opacity: 0.4 },
   weekend: { backgroundColor: colors.muted, opacity: 0.55 },
-  today: { backgroundColor: colors.accentTint },
+  today: { backgroundColor: colors.accent, opacity: 0.09 },
   todayLine: {
     width: TODAY_LINE_WIDTH,
     marginLeft: -TODAY_LINE_WIDTH / 2,

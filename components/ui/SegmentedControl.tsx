@@ -1,6 +1,7 @@
+import { use } from "react";
 import { View, type StyleProp, type ViewStyle } from "react-native";
 import { MIN_TOUCH_SIZE, RADIUS } from "../../constants/design/tokens";
-import { createStyleHook } from "../../contexts/ThemeContext";
+import { ColorSchemeContext, createStyleHook } from "../../contexts/ThemeContext";
 import { layout } from "./layout";
 import { Text } from "./Text";
 import { Touchable } from "./Touchable";
@@ -20,8 +21,9 @@ export function SegmentedControl<Value>({
   style,
 }: SegmentedControlProps<Value>) {
   const styles = useStyles();
+  const scheme = use(ColorSchemeContext);
   return (
-    <View role="radiogroup" style={[styles.track, style]}>
+    <View role="radiogroup" style={[styles.track, styles[`${scheme}Track`], style]}>
       {options.map(({ value, label }) => {
         const isSelected = value === selectedValue;
         return (
@@ -32,7 +34,9 @@ export function SegmentedControl<Value>({
             onPress={isSelected ? undefined : () => onSelect(value)}
             style={styles.target}
           >
-            <View style={[layout.center, styles.segment, isSelected && styles.selected]}>
+            <View
+              style={[layout.center, styles.segment, isSelected && styles[`${scheme}Selected`]]}
+            >
               <Text
                 variant="label"
                 color={isSelected ? "text" : "secondary"}
@@ -53,10 +57,13 @@ const useStyles = createStyleHook((colors) => ({
   track: {
     flexDirection: "row",
     borderRadius: RADIUS.control,
-    backgroundColor: colors.muted,
     boxShadow: `inset 0 0 0 1px ${colors.border}`,
   },
   target: { flexGrow: 1, flexShrink: 1, minHeight: MIN_TOUCH_SIZE, padding: 4 },
   segment: { flexGrow: 1, paddingHorizontal: 4, borderRadius: RADIUS.control - 3 },
-  selected: { backgroundColor: colors.card, boxShadow: `0 1px 3px 1px ${colors.shadow}` },
+  // In both schemes, the selected segment is lighter than its track.
+  lightTrack: { backgroundColor: colors.muted },
+  darkTrack: { backgroundColor: colors.card },
+  darkSelected: { backgroundColor: colors.border },
+  lightSelected: { backgroundColor: colors.card, boxShadow: `0 1px 3px 1px ${colors.shadow}` },
 }));

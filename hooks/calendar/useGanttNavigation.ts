@@ -1,4 +1,4 @@
-import { useCallback, type RefObject } from "react";
+import { useEffect, useMemo, useRef, type RefObject } from "react";
 import type { ScrollView } from "react-native";
 import { useReducedMotion } from "react-native-reanimated";
 import { useAccount } from "../../contexts/AccountContext";
@@ -25,45 +25,62 @@ export function useGanttNavigation(
   const { today } = useDates();
   const { showToast } = useFeedback();
   const isMotionReduced = useReducedMotion();
+  // A ref keeps the returned functions stable while the rows scroll.
+  const visibleBarsRef = useRef(visibleBars);
+  useEffect(() => {
+    visibleBarsRef.current = visibleBars;
+  });
 
-  function scrollToRow(rowIndex: number) {
-    scrollViewRef.current?.scrollTo({ y: rowIndex * ROW_HEIGHT, animated: !isMotionReduced });
-  }
+  return useMemo(() => {
+    function scrollToRow(rowIndex: number) {
+      scrollViewRef.current?.scrollTo({ y: rowIndex * ROW_HEIGHT, animated: !isMotionReduced });
+    }
 
-  function scrollToRowsNear(date: CalendarDate) {
-    findRowIndexNearDate(serviceContext, rowIds, date).then(scrollToRow, (error: unknown) =>
-      showToast({ message: getErrorMessage(error, "common.errors.loadFailed"), isError: true }),
-    );
-  }
+    function scrollToRowsNear(date: CalendarDate) {
+      findRowIndexNearDate(serviceContext, rowIds, date).then(scrollToRow, (error: unknown) =>
+        showToast({ message: getErrorMessage(error, "common.errors.loadFailed"), isError: true }),
+      );
+    }
 
-  /** Scrolls to the rows of `centerDay`, unless a visible row has a bar around it. */
-  function followDay(centerDay: number) {
-    const range = getRangeAround(centerDay, viewport.width, zoom);
-    if (visibleBars.some((bar) => compareRanges(toDayRange(bar), range) === "overlapping")) return;
-    scrollToRowsNear(fromDayNumber(Math.floor(centerDay)));
-  }
+    /** Scrolls to the rows of `centerDay`, unless a visible row has a bar around it. */
+    function followDay(centerDay: number) {
+      const range = getRangeAround(centerDay, viewport.width, zoom);
+      const positions = visibleBarsRef.current.map((bar) => compareRanges(toDayRange(bar), range));
+      if (positions.includes("overlapping")) return;
+      scrollToRowsNear(fromDayNumber(Math.floor(centerDay)));
+    }
 
-  function revealDay(centerDay: number) {
-    scrollToDay(centerDay);
-    followDay(centerDay);
-  }
+    function revealDay(centerDay: number) {
+      scrollToDay(centerDay);
+      followDay(centerDay);
+    }
 
-  function revealToday() {
-    scrollToDay(toDayNumber(today) + 0.5);
-    scrollToRowsNear(today);
-  }
+    function revealToday() {
+      scrollToDay(toDayNumber(today) + 0.5);
+      scrollToRowsNear(today);
+    }
 
-  /** Puts the bar's start a sixth of the way across the viewport. Stable between zoom changes. */
-  const revealBar = useCallback(
-    (dates: TaskDates) =>
-      scrollToDay(toDayRange(dates).firstDay + viewport.width / 3 / viewport.dayWidth),
-    [scrollToDay, viewport],
-  );
+    /** Puts the bar's start a sixth of the way across the viewport. */
+    function revealBar(dates: TaskDates) {
+      scrollToDay(toDayRange(dates).firstDay + viewport.width / 3 / viewport.dayWidth);
+    }
 
-  function revealTask(task: TaskDates & { id: string }) {
-    revealBar(task);
-    scrollToRow(rowIndexById.get(task.id) ?? 0);
-  }
+    function revealTask(task: TaskDates & { id: string }) {
+      revealBar(task);
+      scrollToRow(rowIndexById.get(task.id) ?? 0);
+    }
 
-  return { followDay, revealDay, revealToday, revealBar, revealTask };
+    return { followDay, revealDay, revealToday, revealBar, revealTask };
+  }, [
+    viewport,
+    zoom,
+    scrollToDay,
+    rowIds,
+    rowIndexById,
+    scrollViewRef,
+    serviceContext,
+    today,
+    showToast,
+    isMotionReduced,
+  ]);
 }

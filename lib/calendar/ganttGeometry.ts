@@ -63,9 +63,10 @@ export function routeArrow(from: ArrowEnd, to: ArrowEnd, scale: TimeScale, clipB
   const toY = to.rowIndex * ROW_HEIGHT + BAR_TOP + BAR_HEIGHT / 2;
   const exitX = fromBar.left + Math.max(fromBar.width / 2, fromBar.width - ARROW_INDENT);
   const verticalX = Math.min(exitX, toX - ARROW_INDENT);
-  const fromX = Math.max(fromBar.left + Math.min(fromBar.width / 2, ARROW_HEAD_LENGTH), verticalX);
+  const isBelowBar = verticalX >= fromBar.left + MIN_BAR_WIDTH / 2;
+  const fromX = isBelowBar ? verticalX : fromBar.left + Math.min(fromBar.width / 2, ARROW_INDENT);
   // An arrow that must go back does so below the bar, clear of any arrow that enters it.
-  const detourY = fromX === verticalX ? fromY : (from.rowIndex + 1) * ROW_HEIGHT;
+  const detourY = isBelowBar ? fromY : (from.rowIndex + 1) * ROW_HEIGHT;
 
   const left = Math.max(clipBounds.left, verticalX - ARROW_HEAD_LENGTH);
   const right = Math.min(clipBounds.right, Math.max(fromX + ARROW_HEAD_LENGTH, toX));

@@ -12,7 +12,7 @@ export function describeVisibleRange(range: DayRange, zoom: ZoomLevel, dates: Da
   return [fromDate, toDate].map((date) => dates.formatDate(date, "shortMonthYear")).join(" – ");
 }
 
-const PERIOD_PATTERNS = { month: "monthYear", quarter: "quarterYear", year: "year" } as const;
+const PERIOD_PATTERNS = { month: "shortMonthYear", quarter: "quarterYear", year: "year" } as const;
 const CAPTION_PATTERNS = { day: "weekdayNarrow", month: "shortMonth", quarter: "quarter" } as const;
 
 function formatDayOfMonth(dayNumber: number): string {

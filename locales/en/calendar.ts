@@ -21,7 +21,7 @@ export const calendar = {
     openTask: "Open task",
     changeDates: "Change dates",
     moveTo: "Move to another day",
-    moveToHint: "Pick its first day; the length stays",
+    moveToHint: "Pick its new first day",
     dueDate: "Due date",
     moveEarlier: "Move one day earlier",
     moveLater: "Move one day later",

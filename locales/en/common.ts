@@ -60,7 +60,6 @@ export const dates = {
   /** date-fns format patterns. */
   patterns: {
     day: "d",
-    month: "MMMM",
     shortMonth: "MMM",
     shortMonthYear: "MMM yyyy",
     quarter: "QQQ",

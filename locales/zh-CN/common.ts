@@ -52,7 +52,6 @@ export const dates: Translation<Messages["dates"]> = {
   time: "时间",
   patterns: {
     day: "d日",
-    month: "M月",
     shortMonth: "M月",
     shortMonthYear: "yyyy年M月",
     quarter: "Q季度",

@@ -79,6 +79,14 @@ test("a deleted successor neither moves nor passes the delay on", async () => {
   expect(await previewMoves(context, createChange(predecessorId, "2027-01-15"))).toEqual([]);
 });
 
+test("successors that the same edit sets replace the stored ones", async () => {
+  const { context, predecessorId } = await createDependentTasks();
+  const successorIds = [await addTask(context, "C")];
+  const change = { ...createChange(predecessorId, "2027-01-15"), successorIds };
+
+  expect(await previewMoves(context, change)).toMatchObject([{ title: "C" }]);
+});
+
 test("a caller's write and its moves are one undo step", async () => {
   const { context, predecessorId, successorId } = await createDependentTasks();
   const expectedRows = await dumpAccount(context);

@@ -1,7 +1,7 @@
 import { sql } from "kysely";
 import { AppError } from "../../lib/AppError";
 import { planSuccessorMoves, type OpenTask } from "../../lib/calendar/planSuccessorMoves";
-import type { DateChange, SuccessorMove, TaskMove } from "../../types/calendar";
+import type { DateChange, DependencyEdge, SuccessorMove, TaskMove } from "../../types/calendar";
 import { getCurrentInstant, type ServiceContext } from "../context";
 import { toSqlList } from "../database/statements";
 import { runUndoableAction } from "../database/undo";
@@ -11,6 +11,10 @@ export interface ReschedulePreview {
   /** The open tasks among the changes, with their new dates. */
   changedTasks: OpenTask[];
   moves: SuccessorMove[];
+}
+
+function toEdges(predecessorId: string, successorIds: readonly string[]): DependencyEdge[] {
+  return successorIds.map((successorId) => ({ predecessorId, successorId }));
 }
 
 /** Loads the open tasks among `taskIds`, and every successor that open tasks lead to from them. */
@@ -30,10 +34,23 @@ async function loadDownstreamGraph(context: ServiceContext, taskIds: readonly st
     ${fromOpenTasks}
   `.execute(context.database);
 
-  const edges = rows.flatMap(({ taskId: predecessorId, successorIds }) =>
-    (JSON.parse(successorIds) as string[]).map((successorId) => ({ predecessorId, successorId })),
+  const edges = rows.flatMap((row) =>
+    toEdges(row.taskId, JSON.parse(row.successorIds) as string[]),
   );
   return { openTasks: rows.map(({ successorIds, ...task }) => task), edges };
+}
+
+/** Replaces the stored edges of each task whose change has `successorIds`. */
+function applyEditedEdges(storedEdges: DependencyEdge[], changes: readonly DateChange[]) {
+  const editedIds = new Set(
+    changes.flatMap((change) => (change.successorIds ? change.taskId : [])),
+  );
+  return [
+    ...storedEdges.filter(
+      (edge) => !editedIds.has(edge.predecessorId) && !editedIds.has(edge.successorId),
+    ),
+    ...changes.flatMap(({ taskId, successorIds = [] }) => toEdges(taskId, successorIds)),
+  ];
 }
 
 /** Computes the successor moves that `changes` call for. Call it before they are written. */
@@ -42,12 +59,13 @@ export async function previewReschedule(
   changes: readonly DateChange[],
 ): Promise<ReschedulePreview> {
   const changeById = new Map(changes.map((change) => [change.taskId, change]));
-  const { openTasks, edges } = await loadDownstreamGraph(context, [...changeById.keys()]);
+  const rootIds = changes.flatMap(({ taskId, successorIds = [] }) => [taskId, ...successorIds]);
+  const { openTasks, edges } = await loadDownstreamGraph(context, rootIds);
   return {
     changedTasks: openTasks
       .filter((task) => changeById.has(task.taskId))
       .map((task) => ({ ...task, ...changeById.get(task.taskId) })),
-    moves: planSuccessorMoves(openTasks, edges, changes),
+    moves: planSuccessorMoves(openTasks, applyEditedEdges(edges, changes), changes),
   };
 }
 
