@@ -1,10 +1,11 @@
 import { replaceEqualDeep } from "@tanstack/react-query";
 import { memo } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, type AccessibilityActionEvent } from "react-native";
+import { Pressable, StyleSheet, type AccessibilityActionEvent } from "react-native";
 import { GestureDetector } from "react-native-gesture-handler";
 import Animated from "react-native-reanimated";
 import { useDates } from "../../contexts/DateContext";
+import { useColors } from "../../contexts/ThemeContext";
 import { useBarDrag, type BarDragHandlers } from "../../hooks/calendar/useBarDrag";
 import type { TimelineViewport } from "../../hooks/calendar/useTimeline";
 import { getBarFrame, ROW_HEIGHT } from "../../lib/calendar/ganttGeometry";
@@ -12,7 +13,6 @@ import { describeBar, describeTaskDates } from "../../lib/calendar/ganttLabels";
 import { shiftDates, toDayRange } from "../../lib/calendar/taskDates";
 import type { RangePosition } from "../../lib/calendar/timeline";
 import type { DayRange, GanttBar, TaskDates } from "../../types/calendar";
-import { Touchable } from "../ui/Touchable";
 import { GanttBarShape, type BarEmphasis } from "./GanttBarShape";
 import { GanttRowTitle } from "./GanttRowTitle";
 import { useScrollStyle } from "./TimelineLayer";
@@ -87,6 +87,7 @@ export const GanttRow = memo(function GanttRow(props: GanttRowProps) {
   const { bar, rowIndex, viewport, draftDates, drawnRange, barPosition, emphasis } = props;
   const { t } = useTranslation();
   const dates = useDates();
+  const colors = useColors();
   const isInView = barPosition === "overlapping";
   const titleVariant = isInView && emphasis !== "dimmed" ? "normal" : "muted";
 
@@ -108,13 +109,19 @@ export const GanttRow = memo(function GanttRow(props: GanttRowProps) {
     else props.onSelectBar(bar);
   }
 
+  // A press shades the row. `Touchable` would fade it, and with it a bar that is being held.
   return (
-    <Touchable
+    <Pressable
+      role="button"
       aria-label={labelParts.join(", ")}
       accessibilityActions={bar.status === "done" ? [] : dateActions}
       onAccessibilityAction={runDateAction}
       onPress={() => (isInView ? props.onSelectBar(bar) : props.onRevealBar(bar))}
-      style={[styles.row, { top: rowIndex * ROW_HEIGHT }]}
+      style={({ pressed }) => [
+        styles.row,
+        { top: rowIndex * ROW_HEIGHT },
+        pressed && { backgroundColor: colors.shadow },
+      ]}
     >
       {drawnRange && <DraggableBar {...props} drawnRange={drawnRange} />}
       <GanttRowTitle
@@ -124,7 +131,7 @@ export const GanttRow = memo(function GanttRow(props: GanttRowProps) {
         barPosition={barPosition}
         viewport={viewport}
       />
-    </Touchable>
+    </Pressable>
   );
 }, hasEqualProps);
 
