@@ -1,6 +1,7 @@
 import type { Account } from "../types/accounts";
 import type { Adapters } from "../types/adapters";
 import { resumeSession } from "./accounts/session";
+import { sweepAllAccounts } from "./attachments/attachmentFiles";
 import type { DeviceContext } from "./context";
 import { openDatabase } from "./database/openDatabase";
 import { PREFERENCES_SETTING, type Preferences } from "./settings/preferences";
@@ -15,7 +16,7 @@ export interface StartupState {
 }
 
 /** A step that fails, for example on a full disk, does not stop the app. It runs at every start. */
-const MAINTENANCE_STEPS = [purgeExpiredTasks];
+const MAINTENANCE_STEPS = [purgeExpiredTasks, sweepAllAccounts];
 
 export async function startApp(adapters: Adapters): Promise<StartupState> {
   const deviceContext = { adapters, database: await openDatabase(adapters.sqlite) };

@@ -1,24 +1,13 @@
 import { z } from "zod";
-import {
-  MAX_BODY_LENGTH,
-  MAX_REPEAT_INTERVAL,
-  MAX_TAG_PATH_LENGTH,
-  MAX_TITLE_LENGTH,
-} from "../../constants/limits";
+import { MAX_BODY_LENGTH, MAX_REPEAT_INTERVAL, MAX_TITLE_LENGTH } from "../../constants/limits";
 import type { CalendarDate } from "../../types/dates";
 import { CATEGORIES, PRIORITIES, SCHEDULE_KINDS } from "../../types/tasks";
 import { AppError } from "../AppError";
+import { attachmentSchema } from "../attachments/attachment";
+import { tagPathSchema } from "../tags/tagPath";
 import { countCharacters } from "../text";
 import { parseInput, withMessage } from "../validation";
 import { resolveSchedule } from "./schedule";
-
-const tagPathSchema = z
-  .string()
-  .min(1)
-  .refine(
-    (path) => countCharacters(path) <= MAX_TAG_PATH_LENGTH,
-    withMessage("tasks.errors.tagTooLong"),
-  );
 
 /** The rules of a task's fields, for the editor's form and for the services. */
 export const taskInputSchema = z.object({
@@ -47,6 +36,9 @@ export const taskInputSchema = z.object({
   predecessorIds: z.array(z.string()),
   successorIds: z.array(z.string()),
   tags: z.array(tagPathSchema),
+  /** The targets of the `[[title]]` tokens in `body`. */
+  links: z.array(z.object({ title: z.string(), taskId: z.string() })),
+  attachments: z.array(attachmentSchema),
 });
 
 export type TaskInput = z.infer<typeof taskInputSchema>;
@@ -68,6 +60,8 @@ export const DEFAULT_TASK_INPUT: TaskInput = {
   predecessorIds: [],
   successorIds: [],
   tags: [],
+  links: [],
+  attachments: [],
 };
 
 /** Validates `input` and resolves its schedule. Throws an `AppError` that names the field. */

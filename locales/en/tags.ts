@@ -1,1 +1,33 @@
-export const tags = {};
+export const tags = {
+  title: "Tags",
+  search: "Search tags",
+  newTag: "New tag “{{path}}”",
+  taskCount_one: "{{count}} task",
+  taskCount_other: "{{count}} tasks",
+  filterLabel: "Tag",
+  filter: "Filter by tag",
+  clearFilter: "Stop filtering by {{path}}",
+  manage: "Manage tags",
+  manageTag: "Manage {{path}}",
+  rename: "Rename",
+  nameLabel: "Tag name",
+  renameHint: "Use / to nest it. Notes and the tags below it follow.",
+  renamed: "Tag renamed",
+  merge: "Merge into another tag",
+  mergeTitle: "Merge “{{path}}” into",
+  mergeHint: "Its tasks get the tag that you pick.",
+  merged: "Tags merged",
+  deleteHint: "Also deletes the tags below it. Tasks are kept.",
+  deleted: "Tag deleted",
+  empty: { title: "No tags yet", message: "Type # in a task’s notes, or use its Tags field." },
+  noResults: { title: "No matching tags", message: "Try another name." },
+  picker: {
+    searchOrCreate: "Search or create a tag",
+    createHint: "Type a name, such as work/reports.",
+  },
+  errors: {
+    nameRequired: "Give the tag a name",
+    notWritable:
+      "This tag is used in notes, so its name needs a letter and can’t have spaces or punctuation",
+  },
+};

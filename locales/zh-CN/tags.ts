@@ -1,3 +1,30 @@
 import type { Messages, Translation } from "../types";
 
-export const tags: Translation<Messages["tags"]> = {};
+export const tags: Translation<Messages["tags"]> = {
+  title: "标签",
+  search: "搜索标签",
+  newTag: "新建标签“{{path}}”",
+  taskCount_other: "{{count}} 个任务",
+  filterLabel: "标签",
+  filter: "按标签筛选",
+  clearFilter: "取消按 {{path}} 筛选",
+  manage: "管理标签",
+  manageTag: "管理 {{path}}",
+  rename: "重命名",
+  nameLabel: "标签名称",
+  renameHint: "用 / 分级。备注和下级标签会一并更新。",
+  renamed: "标签已重命名",
+  merge: "合并到其他标签",
+  mergeTitle: "将“{{path}}”合并到",
+  mergeHint: "它的任务将改用所选标签。",
+  merged: "标签已合并",
+  deleteHint: "下级标签也会删除，任务会保留。",
+  deleted: "标签已删除",
+  empty: { title: "还没有标签", message: "在任务备注里输入 #，或使用任务的“标签”选项。" },
+  noResults: { title: "没有匹配的标签", message: "换个名称试试。" },
+  picker: { searchOrCreate: "搜索或新建标签", createHint: "输入名称，例如 工作/报告。" },
+  errors: {
+    nameRequired: "请输入标签名称",
+    notWritable: "备注中用到了这个标签，名称需包含文字，且不能有空格或标点",
+  },
+};

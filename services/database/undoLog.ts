@@ -12,6 +12,7 @@ const UNDOABLE_TABLE_NAMES: (keyof Tables)[] = [
   "tags",
   "logEntries",
   "relations",
+  "attachments",
 ];
 
 /** Generated columns are not listed. */
@@ -41,10 +42,14 @@ function buildLogStatements(tableName: string, columnNames: string[]): string[] 
   ];
 }
 
+async function hasUndoLog(database: Database): Promise<boolean> {
+  const query = sql`select 1 from temp.sqlite_master where name = 'undoState'`;
+  return (await query.execute(database)).rows.length > 0;
+}
+
 /** Creates the log on first use, which keeps it out of the app's startup. */
 async function createUndoLog(database: Database): Promise<void> {
-  const query = sql`select 1 from temp.sqlite_master where name = 'undoState'`;
-  if ((await query.execute(database)).rows.length > 0) return;
+  if (await hasUndoLog(database)) return;
 
   await executeStatements(database, [
     "create temp table undoState as select null as stepId, 0 as isRecording",
@@ -85,4 +90,13 @@ export async function revertRecordedChanges(database: Database): Promise<void> {
        on conflict (accountId, id) do update set ${assignments}`,
     ]);
   }
+}
+
+/** Lists the `relativePath` of each attachment that undoing the latest step would bring back. */
+export async function listRestorableAttachmentPaths(database: Database): Promise<string[]> {
+  if (!(await hasUndoLog(database))) return [];
+  const { rows } = await sql<{ relativePath: string }>`
+    select relativePath from undo_attachments where not isInserted
+  `.execute(database);
+  return rows.map((row) => row.relativePath);
 }

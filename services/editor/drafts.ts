@@ -1,5 +1,6 @@
 import { sql } from "kysely";
 import { DEFAULT_TASK_INPUT, type TaskInput } from "../../lib/tasks/taskInput";
+import { sweepAfterCommit } from "../attachments/attachmentFiles";
 import { createRowKey, type ServiceContext } from "../context";
 import { runUndoableAction } from "../database/undo";
 import { getTaskInput } from "../tasks/getTask";
@@ -62,6 +63,12 @@ export async function deleteDraft({ database, accountId }: ServiceContext, draft
     .where("accountId", "=", accountId)
     .where("id", "=", draftId)
     .execute();
+}
+
+/** Deletes the draft together with the files that only it referred to. */
+export async function discardDraft(context: ServiceContext, draftId: string) {
+  await deleteDraft(context, draftId);
+  await sweepAfterCommit(context);
 }
 
 /** Creates or updates the task and deletes its draft, in one transaction. */

@@ -8,7 +8,8 @@ export interface TaskTag {
 }
 
 /** Creates the tags that do not exist yet, and returns every tag's id by its `pathKey`. */
-async function ensureTags(context: ServiceContext, paths: readonly string[]) {
+export async function ensureTags(context: ServiceContext, paths: readonly string[]) {
+  if (paths.length === 0) return new Map<string, string>();
   const storedTags = await context.database
     .selectFrom("tags")
     .select(["id", "pathKey"])

@@ -1,7 +1,11 @@
 import type { TaskInput } from "../../lib/tasks/taskInput";
 import { pickSchedule } from "../../lib/tasks/schedule";
+import type { Attachment, LinkBinding } from "../../types/notes";
 import type { Task, TaskSummary } from "../../types/tasks";
+import { listAttachments } from "../attachments/attachmentRows";
 import type { ServiceContext } from "../context";
+import { markDeletedLinks } from "../editor/linkTargets";
+import { listBodyLinks } from "../editor/storedTexts";
 import { listManualTagPaths } from "../editor/taskTags";
 import { listDependentIds } from "./dependencies";
 import { listSubtaskIds } from "./hierarchy";
@@ -10,8 +14,8 @@ import { listTaskSummaries } from "./taskSummaries";
 
 export interface TaskDetail {
   task: Task;
-  predecessors: TaskSummary[];
-  successors: TaskSummary[];
+  links: LinkBinding[];
+  attachments: Attachment[];
   subtasks: TaskSummary[];
 }
 
@@ -37,12 +41,11 @@ export async function getTaskDetail(
 ): Promise<TaskDetail | null> {
   const task = await getTask(context, taskId);
   if (!task) return null;
-  const { predecessorIds, successorIds, subtaskIds } = await listLinkedTaskIds(context, taskId);
   return {
     task,
-    predecessors: await listTaskSummaries(context, predecessorIds),
-    successors: await listTaskSummaries(context, successorIds),
-    subtasks: await listTaskSummaries(context, subtaskIds),
+    links: await markDeletedLinks(context, await listBodyLinks(context, taskId, task.body)),
+    attachments: await listAttachments(context, taskId),
+    subtasks: await listTaskSummaries(context, await listSubtaskIds(context, taskId)),
   };
 }
 
@@ -60,5 +63,7 @@ export async function getTaskInput(context: ServiceContext, taskId: string): Pro
     parentId,
     ...(await listLinkedTaskIds(context, taskId)),
     tags: await listManualTagPaths(context, taskId),
+    links: await listBodyLinks(context, taskId, body),
+    attachments: await listAttachments(context, taskId),
   };
 }

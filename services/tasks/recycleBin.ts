@@ -2,10 +2,12 @@ import { subDays } from "date-fns/subDays";
 import { PAGE_SIZE, RECYCLE_BIN_RETENTION_DAYS } from "../../constants/limits";
 import type { Instant } from "../../types/dates";
 import type { TaskReference } from "../../types/tasks";
+import { sweepAfterCommit } from "../attachments/attachmentFiles";
 import { getCurrentInstant, type DeviceContext, type ServiceContext } from "../context";
 import { toSqlList } from "../database/statements";
 import { runTransaction } from "../database/transaction";
 import { discardUndoStep, runUndoableAction } from "../database/undo";
+import { unlinkIncomingLinks } from "../editor/storedTexts";
 import { listSubtreeIds } from "./hierarchy";
 import { selectActiveTasks, selectTasks, updateTaskRows } from "./taskRows";
 
@@ -74,13 +76,17 @@ async function purgeTasks(context: ServiceContext, taskIds: readonly string[]): 
   if (taskIds.length === 0) return;
   await runTransaction(context, async (context) => {
     await discardUndoStep(context);
+    const purgedIds = await listIds(
+      selectDeletedTasks(context).where("id", "in", toSqlList(taskIds)),
+    );
+    await unlinkIncomingLinks(context, purgedIds);
     await context.database
       .deleteFrom("tasks")
       .where("accountId", "=", context.accountId)
-      .where("id", "in", toSqlList(taskIds))
-      .where("deletedAt", "is not", null)
+      .where("id", "in", toSqlList(purgedIds))
       .execute();
   });
+  await sweepAfterCommit(context);
 }
 
 export async function deleteTaskPermanently(context: ServiceContext, taskId: string) {

@@ -3,10 +3,14 @@ import { isRepeatKind } from "../../lib/tasks/schedule";
 import { DEFAULT_TASK_INPUT, resolveTaskInput, type TaskInput } from "../../lib/tasks/taskInput";
 import type { CalendarDate } from "../../types/dates";
 import type { Schedule } from "../../types/tasks";
+import { setAttachments } from "../attachments/attachmentRows";
 import type { ServiceContext } from "../context";
 import { toSqlBoolean, toSqlList } from "../database/statements";
 import { runUndoableAction } from "../database/undo";
+import { resolveLinkedText } from "../editor/linkTargets";
+import { retitleIncomingLinks } from "../editor/storedTexts";
 import { setManualTags } from "../editor/taskTags";
+import { insertTextRelations, replaceTextRelations } from "../editor/textRelations";
 import { setDependencies } from "./dependencies";
 import { getTaskInput } from "./getTask";
 import { setHierarchy } from "./hierarchy";
@@ -43,6 +47,19 @@ async function saveRelations(context: ServiceContext, taskId: string, input: Tas
   await setHierarchy(context, taskId, links);
   await setDependencies(context, taskId, links);
   await setManualTags(context, taskId, input.tags);
+  await setAttachments(context, taskId, input.attachments);
+}
+
+/** Resolving the body's dates and link titles can lengthen it, so a changed body is validated again. */
+async function resolveInput(context: ServiceContext, fields: TaskInput, today: CalendarDate) {
+  const input = resolveTaskInput(fields, today);
+  const { text: body, links } = await resolveLinkedText(context, {
+    text: input.body,
+    links: input.links,
+  });
+  return body === input.body
+    ? { ...input, links }
+    : resolveTaskInput({ ...input, body, links }, today);
 }
 
 async function applyRepeatRule(
@@ -62,10 +79,11 @@ async function applyRepeatRule(
 export function createTask(context: ServiceContext, fields: Partial<TaskInput>) {
   return runUndoableAction(context, async (context) => {
     const { today } = await loadTimeReference(context);
-    const input = resolveTaskInput({ ...DEFAULT_TASK_INPUT, ...fields }, today);
+    const input = await resolveInput(context, { ...DEFAULT_TASK_INPUT, ...fields }, today);
     const row = buildTaskRow(context, input, today);
     await context.database.insertInto("tasks").values(row).execute();
     await saveRelations(context, row.id, input);
+    await insertTextRelations(context, [{ taskId: row.id, text: input.body, links: input.links }]);
     return { taskId: row.id };
   });
 }
@@ -75,12 +93,16 @@ export function updateTask(context: ServiceContext, taskId: string, changes: Par
   return runUndoableAction(context, async (context) => {
     const { today } = await loadTimeReference(context);
     const storedInput = await getTaskInput(context, taskId);
-    const input = resolveTaskInput({ ...storedInput, ...changes }, today);
+    const input = await resolveInput(context, { ...storedInput, ...changes }, today);
     await updateTaskRows(context, [taskId], buildInputColumns(input));
     if (JSON.stringify(toRepeatRule(input)) !== JSON.stringify(toRepeatRule(storedInput))) {
       await applyRepeatRule(context, taskId, input, today);
     }
     await saveRelations(context, taskId, input);
+    if ("body" in changes || "links" in changes) {
+      await replaceTextRelations(context, [{ taskId, text: input.body, links: input.links }]);
+    }
+    if (input.title !== storedInput.title) await retitleIncomingLinks(context, taskId, input.title);
     return { taskId };
   });
 }

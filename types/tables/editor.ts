@@ -1,4 +1,5 @@
 import type { CalendarDate, Instant } from "../dates";
+import type { Attachment, LogEntryType } from "../notes";
 import type { AccountRowKey } from "./columns";
 
 export interface EditorTables {
@@ -12,23 +13,16 @@ export interface EditorTables {
     /** `text` relations mirror a token in a body or log entry. */
     origin: "text" | "manual";
     logEntryId: string | null;
+    /** The index in `parseNote(text).tokens`. Each token has its own row. */
     tokenIndex: number | null;
     createdAt: Instant;
   };
   /** `pathKey` is `path` after `normalizeText`. */
   tags: AccountRowKey & { path: string; pathKey: string };
-  attachments: AccountRowKey & {
-    taskId: string;
-    fileName: string;
-    /** Relative to the account's directory. */
-    relativePath: string;
-    mime: string;
-    sizeBytes: number;
-    createdAt: Instant;
-  };
+  attachments: AccountRowKey & Attachment & { taskId: string; createdAt: Instant };
   logEntries: AccountRowKey & {
     taskId: string;
-    type: "progress" | "blocker" | "milestone" | "decision" | "note" | "review";
+    type: LogEntryType;
     text: string;
     at: Instant;
   };

@@ -49,4 +49,6 @@ export const EDITOR_STATEMENTS = [
     ${defineForeignKey("taskId", "tasks")}`,
   ),
   "create index attachments_task on attachments (accountId, taskId)",
+  // Resolves `[[title]]`. With `accountId` second, no other query is planned on it.
+  "create index tasks_title on tasks (title collate nocase, accountId)",
 ];

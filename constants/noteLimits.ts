@@ -1,0 +1,4 @@
+export const MAX_ATTACHMENT_MEGABYTES = 20;
+export const MAX_ATTACHMENT_BYTES = MAX_ATTACHMENT_MEGABYTES * 1024 * 1024;
+/** In UTF-16 code units. */
+export const MAX_LOG_ENTRY_LENGTH = 4000;
