@@ -1,50 +1,75 @@
+import Plus from "lucide-react-native/icons/plus";
+import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import type { TaskDetail } from "../../services/tasks/getTask";
-import { CompactTaskRow } from "../shared/CompactTaskRow";
-import { Badge } from "../ui/Badge";
+import { PAGE_SIZE } from "../../constants/limits";
+import { useTaskRelations } from "../../hooks/editor/noteQueries";
+import type { RelationDirection } from "../../services/editor/taskRelations";
 import { ListCard } from "../ui/Card";
+import { ListRow } from "../ui/ListRow";
 import { SectionTitle } from "../ui/SectionTitle";
+import { TextButton } from "../ui/TextButton";
+import { AddRelationSheet } from "./AddRelationSheet";
+import { RelationRow } from "./RelationRow";
+import { SectionError } from "./SectionError";
 
-export function RelationSections({ detail: { predecessors, successors } }: { detail: TaskDetail }) {
+const INITIAL_ROW_COUNT = 8;
+
+function RelationSection({ taskId, direction }: { taskId: string; direction: RelationDirection }) {
   const { t } = useTranslation();
+  const [rowLimit, setRowLimit] = useState(INITIAL_ROW_COUNT);
+  const [isEditing, setIsEditing] = useState(false);
+  const { data, isError, refetch } = useTaskRelations(taskId, direction, rowLimit);
+  if (isError) return <SectionError onRetry={refetch} />;
+  if (!data?.totalCount) return null;
+
+  return (
+    <View>
+      <SectionTitle
+        title={t(`detail.${direction}`)}
+        count={data.totalCount}
+        action={{
+          label: t(isEditing ? "common.done" : "detail.manageRelations"),
+          onPress: () => setIsEditing(!isEditing),
+        }}
+      />
+      <ListCard>
+        {data.relations.map((relation) => (
+          <RelationRow
+            key={JSON.stringify(relation.edge)}
+            relation={relation}
+            direction={direction}
+            isEditing={isEditing}
+          />
+        ))}
+        {data.totalCount > rowLimit && (
+          <TextButton
+            label={t("common.showMore")}
+            onPress={() => setRowLimit(rowLimit + PAGE_SIZE)}
+          />
+        )}
+      </ListCard>
+    </View>
+  );
+}
+
+export function RelationSections({ taskId }: { taskId: string }) {
+  const { t } = useTranslation();
+  const [isAdding, setIsAdding] = useState(false);
   return (
     <>
-      {predecessors.length > 0 && (
-        <View>
-          <SectionTitle title={t("detail.incoming")} count={predecessors.length} />
-          <ListCard>
-            {predecessors.map((task) => (
-              <CompactTaskRow
-                key={task.id}
-                task={task}
-                trailing={
-                  <Badge
-                    tone={task.isDone ? "done" : "urgent"}
-                    label={t(
-                      task.isDone ? "detail.relations.waitedFor" : "detail.relations.waitsFor",
-                    )}
-                  />
-                }
-              />
-            ))}
-          </ListCard>
-        </View>
-      )}
-      {successors.length > 0 && (
-        <View>
-          <SectionTitle title={t("detail.outgoing")} count={successors.length} />
-          <ListCard>
-            {successors.map((task) => (
-              <CompactTaskRow
-                key={task.id}
-                task={task}
-                trailing={<Badge tone="accent" label={t("detail.relations.unblocks")} />}
-              />
-            ))}
-          </ListCard>
-        </View>
-      )}
+      <RelationSection taskId={taskId} direction="incoming" />
+      <RelationSection taskId={taskId} direction="outgoing" />
+      <ListCard>
+        <ListRow
+          icon={Plus}
+          iconColor="accent"
+          titleColor="hint"
+          title={t("detail.addRelation")}
+          onPress={() => setIsAdding(true)}
+        />
+      </ListCard>
+      {isAdding && <AddRelationSheet taskId={taskId} onClose={() => setIsAdding(false)} />}
     </>
   );
 }

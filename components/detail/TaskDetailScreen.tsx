@@ -6,14 +6,14 @@ import { useTaskDetail } from "../../hooks/tasks/taskQueries";
 import type { TaskDetail } from "../../services/tasks/getTask";
 import { QueryContent } from "../shared/QueryContent";
 import { Button } from "../ui/Button";
-import { Card } from "../ui/Card";
 import { StateMessage } from "../ui/StateMessage";
 import { Screen, ScreenScrollView } from "../ui/Screen";
 import { ScreenHeader } from "../ui/ScreenHeader";
-import { Text } from "../ui/Text";
+import { ActivitySection } from "./ActivitySection";
 import { OccurrenceHistory } from "./OccurrenceHistory";
 import { RelationSections } from "./RelationSections";
 import { SubtaskSection } from "./SubtaskSection";
+import { TaskBody } from "./TaskBody";
 import { TaskFooter } from "./TaskFooter";
 import { TaskHeaderActions } from "./TaskHeaderActions";
 import { TaskHeading } from "./TaskHeading";
@@ -24,13 +24,10 @@ function TaskDetailContent({ detail }: { detail: TaskDetail }) {
     <>
       <ScreenScrollView>
         <TaskHeading task={task} />
-        {task.body.trim() !== "" && (
-          <Card>
-            <Text selectable>{task.body}</Text>
-          </Card>
-        )}
+        <TaskBody detail={detail} />
         <SubtaskSection task={task} subtasks={subtasks} />
-        <RelationSections detail={detail} />
+        <RelationSections taskId={task.id} />
+        <ActivitySection taskId={task.id} />
         <OccurrenceHistory taskId={task.id} />
       </ScreenScrollView>
       <TaskFooter task={task} />
@@ -51,7 +48,7 @@ export function TaskDetailScreen() {
       <QueryContent query={detailQuery}>
         {(detail) =>
           detail ? (
-            <TaskDetailContent detail={detail} />
+            <TaskDetailContent key={taskId} detail={detail} />
           ) : (
             <StateMessage
               icon={SearchX}

@@ -4,11 +4,14 @@ import Pin from "lucide-react-native/icons/pin";
 import PinOff from "lucide-react-native/icons/pin-off";
 import SkipForward from "lucide-react-native/icons/skip-forward";
 import Trash from "lucide-react-native/icons/trash";
+import Unlink from "lucide-react-native/icons/unlink";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { goBack, openTaskEditor } from "../../hooks/navigation";
 import { useTaskActions } from "../../hooks/tasks/useTaskActions";
+import { useRunAction } from "../../hooks/useRunAction";
 import { isRepeatKind } from "../../lib/tasks/schedule";
+import { deleteRelation } from "../../services/editor/relations";
 import type { Task } from "../../types/tasks";
 import { IconButton } from "../ui/IconButton";
 import { MenuSheet, type MenuItem } from "../ui/MenuSheet";
@@ -16,8 +19,9 @@ import { MenuSheet, type MenuItem } from "../ui/MenuSheet";
 export function TaskHeaderActions({ task }: { task: Task }) {
   const { t } = useTranslation();
   const actions = useTaskActions();
+  const { runAction } = useRunAction();
   const [isMenuOpen, setIsMenuOpen] = useState(false);
-  const { effectiveDate } = task;
+  const { effectiveDate, parentId } = task;
 
   const menuItems: MenuItem[] = [
     {
@@ -31,6 +35,17 @@ export function TaskHeaderActions({ task }: { task: Task }) {
       title: t("tasks.actions.skip"),
       icon: SkipForward,
       onPress: () => actions.skipDate(task.id, effectiveDate),
+    });
+  }
+  if (parentId) {
+    const edge = { kind: "parentChild", fromTaskId: parentId, toTaskId: task.id } as const;
+    menuItems.push({
+      title: t("detail.detach"),
+      icon: Unlink,
+      onPress: () =>
+        runAction((context) => deleteRelation(context, edge), {
+          successMessage: t("detail.relationRemoved"),
+        }),
     });
   }
   menuItems.push({

@@ -11,7 +11,7 @@ import { TaskForm } from "./TaskForm";
 /** Any app can send a link to this route, so invalid `fields` are ignored. */
 function parseInitialFields(fields = "{}"): Partial<TaskInput> {
   try {
-    return taskInputSchema.partial().parse(JSON.parse(fields));
+    return taskInputSchema.omit({ attachments: true }).partial().parse(JSON.parse(fields));
   } catch {
     return {};
   }

@@ -1,7 +1,13 @@
+import Eye from "lucide-react-native/icons/eye";
 import FileClock from "lucide-react-native/icons/file-clock";
+import { useState } from "react";
 import { FormProvider } from "react-hook-form";
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
+import { Keyboard } from "react-native";
+import { KeyboardStickyView } from "react-native-keyboard-controller";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { SPACING } from "../../constants/design/tokens";
+import { useBodyEditor } from "../../hooks/editor/useBodyEditor";
 import { useTaskEditor } from "../../hooks/editor/useTaskEditor";
 import { getFieldErrorMessage } from "../../hooks/formErrors";
 import type { EditorState } from "../../services/editor/drafts";
@@ -9,10 +15,17 @@ import { Banner } from "../ui/Banner";
 import { Button } from "../ui/Button";
 import { Divider } from "../ui/Card";
 import { FieldError } from "../ui/FieldError";
+import { IconButton } from "../ui/IconButton";
 import { ScreenScrollView } from "../ui/Screen";
 import { ScreenHeader } from "../ui/ScreenHeader";
+import { BodyInput } from "./BodyInput";
+import { BodyAttachments, BodyPreview } from "./BodyPreview";
+import { EditorToolbar } from "./EditorToolbar";
+import { FullScreenEditor } from "./FullScreenEditor";
 import { TaskOptionChips } from "./TaskOptionChips";
-import { TaskTextField } from "./TaskTextField";
+import { TitleField } from "./TitleField";
+
+const INITIAL_MODE = { isFullScreen: false, isPreviewShown: false };
 
 interface TaskFormProps {
   editorState: EditorState;
@@ -22,49 +35,96 @@ interface TaskFormProps {
 
 export function TaskForm({ editorState, onReload }: TaskFormProps) {
   const { t } = useTranslation();
-  const { form, saveTask, discardDraft, closeEditor } = useTaskEditor(editorState);
+  const { bottom } = useSafeAreaInsets();
+  const { form, saveTask, discardChanges, closeEditor } = useTaskEditor(editorState);
+  const bodyEditor = useBodyEditor(form, editorState);
+  const [mode, setMode] = useState(INITIAL_MODE);
+  const [toolbarHeight, setToolbarHeight] = useState(0);
+  const { isFullScreen, isPreviewShown } = mode;
+  const { noteInput } = bodyEditor;
   const { taskId } = editorState.draft;
+  const formTitle = t(taskId ? "editor.editTask" : "tasks.newTask");
+
+  function changeMode(nextMode: typeof mode) {
+    noteInput.closeTrigger();
+    noteInput.refreshInput();
+    if (nextMode.isPreviewShown && !nextMode.isFullScreen) Keyboard.dismiss();
+    setMode(nextMode);
+  }
+
+  function toggleFullScreen() {
+    changeMode({ isFullScreen: !isFullScreen, isPreviewShown: !isFullScreen });
+  }
+
+  /** The other modes hide fields, so a refused save returns to the form, which shows the error. */
+  async function saveOrShowErrors() {
+    const isSaved = await saveTask();
+    if (!isSaved && (isFullScreen || isPreviewShown))
+      changeMode({ isFullScreen: false, isPreviewShown: false });
+  }
 
   return (
     <FormProvider {...form}>
-      <ScreenHeader title={t(taskId ? "editor.editTask" : "tasks.newTask")} onClose={closeEditor}>
-        <Button isCompact label={t("common.save")} onPress={saveTask} />
+      <ScreenHeader
+        {...(isFullScreen
+          ? { title: t("editor.bodyLabel"), onBack: toggleFullScreen }
+          : { title: formTitle, onClose: closeEditor })}
+      >
+        <IconButton
+          icon={Eye}
+          variant={isPreviewShown ? "active" : "outlined"}
+          label={t(isPreviewShown ? "editor.hidePreview" : "editor.showPreview")}
+          onPress={() => changeMode({ isFullScreen, isPreviewShown: !isPreviewShown })}
+        />
+        <Button isCompact label={t("common.save")} onPress={saveOrShowErrors} />
       </ScreenHeader>
-      <ScreenScrollView>
-        {editorState.isRestored && (
-          <Banner
-            icon={FileClock}
-            message={t("editor.draftRestored")}
-            action={{ label: t("editor.discard.confirm"), onPress: () => discardDraft(onReload) }}
-          />
-        )}
-        <FieldError message={getFieldErrorMessage(form.formState.errors.root)} />
-        <TaskTextField
-          name="title"
-          variant="heading"
-          label={t("editor.titleLabel")}
-          placeholder={t("editor.titlePlaceholder")}
-          autoFocus={!taskId}
-          enterKeyHint="next"
-          submitBehavior="submit"
-          onSubmitEditing={() => form.setFocus("body")}
-          style={styles.title}
+      {isFullScreen ? (
+        <FullScreenEditor
+          bodyEditor={bodyEditor}
+          isPreviewShown={isPreviewShown}
+          onExit={toggleFullScreen}
         />
-        <TaskOptionChips taskId={taskId} />
-        <Divider />
-        <TaskTextField
-          name="body"
-          multiline
-          label={t("editor.bodyLabel")}
-          placeholder={t("editor.bodyPlaceholder")}
-          style={styles.body}
-        />
-      </ScreenScrollView>
+      ) : (
+        <>
+          <ScreenScrollView keyboardClearance={toolbarHeight - bottom + SPACING.xl}>
+            {editorState.isRestored && (
+              <Banner
+                icon={FileClock}
+                message={t("editor.draftRestored")}
+                action={{
+                  label: t("editor.discard.confirm"),
+                  onPress: () => discardChanges(onReload),
+                }}
+              />
+            )}
+            <FieldError message={getFieldErrorMessage(form.formState.errors.root)} />
+            <TitleField
+              key={bodyEditor.titleRevision}
+              autoFocus={!taskId && mode === INITIAL_MODE}
+              onFocus={noteInput.closeTrigger}
+              onSubmitEditing={noteInput.focusInput}
+            />
+            <TaskOptionChips taskId={taskId} />
+            <Divider />
+            {isPreviewShown ? (
+              <BodyPreview bodyEditor={bodyEditor} />
+            ) : (
+              <>
+                <BodyInput noteInput={noteInput} />
+                <BodyAttachments bodyEditor={bodyEditor} />
+              </>
+            )}
+          </ScreenScrollView>
+          {!isPreviewShown && (
+            <KeyboardStickyView
+              offset={{ opened: bottom }}
+              onLayout={(event) => setToolbarHeight(event.nativeEvent.layout.height)}
+            >
+              <EditorToolbar bodyEditor={bodyEditor} onToggleFullScreen={toggleFullScreen} />
+            </KeyboardStickyView>
+          )}
+        </>
+      )}
     </FormProvider>
   );
 }
-
-const styles = StyleSheet.create({
-  title: { minHeight: 44, fontSize: 22 },
-  body: { flexGrow: 1, minHeight: 160, verticalAlign: "top" },
-});

@@ -17,6 +17,8 @@ import { Chip } from "../ui/Chip";
 import { Dot } from "../ui/Dot";
 import { FieldError } from "../ui/FieldError";
 import { layout } from "../ui/layout";
+import { ReminderChip } from "./ReminderChip";
+import { TagsChip } from "./TagsChip";
 import { LINK_FIELDS, TaskLinkChip } from "./TaskLinkChip";
 
 function ScheduleChip() {
@@ -101,6 +103,8 @@ export function TaskOptionChips({ taskId }: { taskId: string | null }) {
         {LINK_FIELDS.map((name) => (
           <TaskLinkChip key={name} name={name} taskId={taskId} />
         ))}
+        <TagsChip />
+        <ReminderChip />
       </View>
       {(["startDate", ...LINK_FIELDS] as const).map((name) => (
         <FieldError key={name} message={getFieldErrorMessage(errors[name])} />

@@ -1,8 +1,12 @@
+import { useLocalSearchParams, useNavigation } from "expo-router";
 import Zap from "lucide-react-native/icons/zap";
+import { useEffect, useEffectEvent } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { SPACING } from "../../constants/design/tokens";
+import { normalizeTagPath } from "../../lib/tags/tagPath";
 import { CATEGORIES, PRIORITIES, type TaskFilter } from "../../types/tasks";
+import { TagFilterChip } from "../tags/TagFilterChip";
 import { Chip, ChipScroller } from "../ui/Chip";
 import { Dot } from "../ui/Dot";
 import { layout } from "../ui/layout";
@@ -13,9 +17,22 @@ interface TaskFiltersProps {
   onChange: (filter: TaskFilter) => void;
 }
 
+/** Reports the route's `tagPath` and clears it, so that the same tag can be opened again. */
+function useTagParameter(onTagPath: (tagPath: string) => void) {
+  const { tagPath } = useLocalSearchParams<{ tagPath?: string }>();
+  const navigation = useNavigation<{ setParams(params: { tagPath?: string }): void }>();
+  const reportTagPath = useEffectEvent(onTagPath);
+  useEffect(() => {
+    if (typeof tagPath !== "string" || tagPath === "") return;
+    reportTagPath(normalizeTagPath(tagPath));
+    navigation.setParams({ tagPath: undefined });
+  }, [navigation, tagPath]);
+}
+
 export function TaskFilters({ filter, onChange }: TaskFiltersProps) {
   const { t } = useTranslation();
   const { searchText = "", ...chipFilters } = filter;
+  useTagParameter((tagPath) => onChange({ tagPath }));
 
   function getToggleProps<Field extends keyof TaskFilter>(field: Field, value: TaskFilter[Field]) {
     const isSelected = filter[field] === value;
@@ -40,6 +57,10 @@ export function TaskFilters({ filter, onChange }: TaskFiltersProps) {
           onPress={() => onChange({ searchText })}
         />
         <Chip icon={Zap} label={t("tasks.filters.ready")} {...getToggleProps("isReady", true)} />
+        <TagFilterChip
+          tagPath={filter.tagPath}
+          onChange={(tagPath) => onChange({ ...filter, tagPath })}
+        />
         {CATEGORIES.map((category) => (
           <Chip
             key={category}

@@ -20,13 +20,22 @@ export function Screen({ children }: { children: ReactNode }) {
   );
 }
 
+interface ScreenScrollViewProps {
+  /** The distance that is kept between the cursor and the keyboard. */
+  keyboardClearance?: number;
+  children: ReactNode;
+}
+
 /** Scrolling content with screen margins, clear of the keyboard and the home indicator. */
-export function ScreenScrollView({ children }: { children: ReactNode }) {
+export function ScreenScrollView({
+  keyboardClearance = KEYBOARD_CLEARANCE,
+  children,
+}: ScreenScrollViewProps) {
   const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
   return (
     <KeyboardAwareScrollView
-      bottomOffset={KEYBOARD_CLEARANCE}
+      bottomOffset={keyboardClearance}
       keyboardShouldPersistTaps="handled"
       style={layout.fill}
       contentContainerStyle={[styles.content, { paddingBottom: bottom + SPACING.lg }]}

@@ -1,4 +1,5 @@
 import { zodResolver } from "@hookform/resolvers/zod";
+import type { TFunction } from "i18next";
 import { useRef } from "react";
 import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
@@ -7,7 +8,7 @@ import { getChangedFields } from "../../lib/editor/getChangedFields";
 import { taskInputSchema, type TaskInput } from "../../lib/tasks/taskInput";
 import {
   commitDraft,
-  deleteDraft,
+  discardDraft,
   loadEditorState,
   type EditorState,
 } from "../../services/editor/drafts";
@@ -30,6 +31,23 @@ export function useEditorState(
   );
 }
 
+export function getDiscardRequest(t: TFunction) {
+  return {
+    title: t("editor.discard.title"),
+    message: t("editor.discard.message"),
+    confirmLabel: t("editor.discard.confirm"),
+    cancelLabel: t("editor.discard.cancel"),
+    isDestructive: true,
+  };
+}
+
+/** A body is stored with its links, so that a rename before the draft is saved breaks none. */
+function getDraftChanges(baseInput: TaskInput, values: TaskInput): Partial<TaskInput> {
+  const changes = getChangedFields(baseInput, values);
+  const hasTextChange = "body" in changes || "links" in changes;
+  return hasTextChange ? { ...changes, body: values.body, links: values.links } : changes;
+}
+
 export function useTaskEditor({ baseInput, draft, isRestored }: EditorState) {
   const { t } = useTranslation();
   const { runAction } = useRunAction();
@@ -39,13 +57,14 @@ export function useTaskEditor({ baseInput, draft, isRestored }: EditorState) {
     resolver: zodResolver(taskInputSchema),
     defaultValues: initialValues,
   });
-  const getDraft = () => ({ ...draft, changes: getChangedFields(baseInput, form.getValues()) });
+  const getDraft = () => ({ ...draft, changes: getDraftChanges(baseInput, form.getValues()) });
   const { flushDraft, stopAutosave } = useDraftAutosave(form, getDraft);
   // The screen still takes taps while it animates away.
   const isSavedRef = useRef(false);
 
+  /** Resolves to whether the task is saved. */
   async function saveTask() {
-    if (isSavedRef.current) return;
+    if (isSavedRef.current) return true;
     await form.handleSubmit(async () => {
       await flushDraft();
       await runAction((context) => commitDraft(context, getDraft()), {
@@ -58,27 +77,21 @@ export function useTaskEditor({ baseInput, draft, isRestored }: EditorState) {
         onError: (error) => setServiceError(form, error),
       });
     })();
+    return isSavedRef.current;
   }
 
-  async function discardDraft(onDiscarded: () => void) {
+  async function discardChanges(onDiscarded: () => void) {
     stopAutosave();
-    await runAction((context) => deleteDraft(context, draft.id));
+    await runAction((context) => discardDraft(context, draft.id));
     onDiscarded();
   }
 
   async function closeEditor() {
     const hasChanges = Object.keys(getChangedFields(initialValues, form.getValues())).length > 0;
     const isConfirmed =
-      !(hasChanges || isRestored) ||
-      (await requestConfirmation({
-        title: t("editor.discard.title"),
-        message: t("editor.discard.message"),
-        confirmLabel: t("editor.discard.confirm"),
-        cancelLabel: t("editor.discard.cancel"),
-        isDestructive: true,
-      }));
-    if (isConfirmed) await discardDraft(goBack);
+      !(hasChanges || isRestored) || (await requestConfirmation(getDiscardRequest(t)));
+    if (isConfirmed) await discardChanges(goBack);
   }
 
-  return { form, saveTask, discardDraft, closeEditor };
+  return { form, saveTask, discardChanges, closeEditor };
 }

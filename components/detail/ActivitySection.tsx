@@ -1,0 +1,123 @@
+import Ellipsis from "lucide-react-native/icons/ellipsis";
+import Timer from "lucide-react-native/icons/timer";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { SPACING } from "../../constants/design/tokens";
+import { PAGE_SIZE } from "../../constants/limits";
+import { useDates } from "../../contexts/DateContext";
+import { useActivity } from "../../hooks/editor/noteQueries";
+import { useRunAction } from "../../hooks/useRunAction";
+import { setChecklistMark } from "../../lib/markdown/rewriteNote";
+import type { FocusActivity, LogEntry } from "../../services/editor/activity";
+import { updateLogEntry } from "../../services/editor/logEntries";
+import { MarkdownView } from "../shared/MarkdownView";
+import { ListCard } from "../ui/Card";
+import { Icon } from "../ui/Icon";
+import { IconButton } from "../ui/IconButton";
+import { ListRow } from "../ui/ListRow";
+import { SectionTitle } from "../ui/SectionTitle";
+import { Text } from "../ui/Text";
+import { TextButton } from "../ui/TextButton";
+import { LogEntrySheet } from "./LogEntrySheet";
+import { LOG_ENTRY_STYLES } from "./logEntryStyles";
+import { SectionError } from "./SectionError";
+
+const INITIAL_ROW_COUNT = 8;
+
+function FocusRow({ session }: { session: FocusActivity }) {
+  const { t } = useTranslation();
+  const { formatInstant } = useDates();
+  const minutes = Math.floor(session.durationSeconds / 60) || "<1";
+  return (
+    <ListRow
+      icon={Timer}
+      iconColor={session.isCompleted ? "accent" : "hint"}
+      title={t(session.isCompleted ? "detail.focused" : "detail.focusStopped", { minutes })}
+      subtitle={formatInstant(session.at)}
+    />
+  );
+}
+
+function LogEntryRow({ entry, onEdit }: { entry: LogEntry; onEdit: () => void }) {
+  const { t } = useTranslation();
+  const { formatInstant } = useDates();
+  const { runAction } = useRunAction();
+  const caption = `${t(`detail.log.types.${entry.type}`)} · ${formatInstant(entry.at)}`;
+
+  function setChecklistItem(itemIndex: number, isChecked: boolean) {
+    const text = setChecklistMark(entry.text, itemIndex, isChecked);
+    return runAction((context) => updateLogEntry(context, entry.id, { ...entry, text }));
+  }
+
+  return (
+    <View style={styles.entry}>
+      <Icon {...LOG_ENTRY_STYLES[entry.type]} />
+      <View style={styles.entryTexts}>
+        <MarkdownView text={entry.text} links={entry.links} onSetChecklistItem={setChecklistItem} />
+        <Text variant="caption" color="hint">
+          {caption}
+        </Text>
+      </View>
+      <IconButton
+        variant="plain"
+        color="hint"
+        icon={Ellipsis}
+        label={`${t("detail.log.edit")}: ${caption}`}
+        onPress={onEdit}
+      />
+    </View>
+  );
+}
+
+/** One timeline of the task's log entries and focus sessions. */
+export function ActivitySection({ taskId }: { taskId: string }) {
+  const { t } = useTranslation();
+  const [rowCount, setRowCount] = useState(INITIAL_ROW_COUNT);
+  const [sheet, setSheet] = useState<{ entry?: LogEntry } | null>(null);
+  // The extra row tells whether there are more.
+  const { data: items, isError, refetch } = useActivity(taskId, rowCount + 1);
+
+  return (
+    <View>
+      <SectionTitle
+        title={t("detail.activity")}
+        action={{ label: t("detail.log.add"), onPress: () => setSheet({}) }}
+      />
+      {isError && <SectionError onRetry={refetch} />}
+      {items && (
+        <ListCard>
+          {items.length === 0 && (
+            <Text variant="caption" color="hint" style={styles.emptyMessage}>
+              {t("detail.noActivity")}
+            </Text>
+          )}
+          {items
+            .slice(0, rowCount)
+            .map((item) =>
+              item.type === "focus" ? (
+                <FocusRow key={item.id} session={item} />
+              ) : (
+                <LogEntryRow key={item.id} entry={item} onEdit={() => setSheet({ entry: item })} />
+              ),
+            )}
+          {items.length > rowCount && (
+            <TextButton
+              label={t("common.showMore")}
+              onPress={() => setRowCount(rowCount + PAGE_SIZE)}
+            />
+          )}
+        </ListCard>
+      )}
+      {sheet && (
+        <LogEntrySheet taskId={taskId} entry={sheet.entry} onClose={() => setSheet(null)} />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  entry: { flexDirection: "row", alignItems: "center", marginRight: -SPACING.sm },
+  entryTexts: { flex: 1, paddingVertical: SPACING.sm, paddingLeft: SPACING.md },
+  emptyMessage: { paddingVertical: SPACING.md },
+});
