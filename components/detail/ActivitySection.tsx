@@ -6,7 +6,7 @@ import { StyleSheet, View } from "react-native";
 import { SPACING } from "../../constants/design/tokens";
 import { PAGE_SIZE } from "../../constants/limits";
 import { useDates } from "../../contexts/DateContext";
-import { useActivity } from "../../hooks/editor/noteQueries";
+import { INITIAL_SECTION_ROW_COUNT, useActivity } from "../../hooks/editor/noteQueries";
 import { useRunAction } from "../../hooks/useRunAction";
 import { setChecklistMark } from "../../lib/markdown/rewriteNote";
 import type { FocusActivity, LogEntry } from "../../services/editor/activity";
@@ -22,8 +22,6 @@ import { TextButton } from "../ui/TextButton";
 import { LogEntrySheet } from "./LogEntrySheet";
 import { LOG_ENTRY_STYLES } from "./logEntryStyles";
 import { SectionError } from "./SectionError";
-
-const INITIAL_ROW_COUNT = 8;
 
 function FocusRow({ session }: { session: FocusActivity }) {
   const { t } = useTranslation();
@@ -73,7 +71,7 @@ function LogEntryRow({ entry, onEdit }: { entry: LogEntry; onEdit: () => void })
 /** One timeline of the task's log entries and focus sessions. */
 export function ActivitySection({ taskId }: { taskId: string }) {
   const { t } = useTranslation();
-  const [rowCount, setRowCount] = useState(INITIAL_ROW_COUNT);
+  const [rowCount, setRowCount] = useState(INITIAL_SECTION_ROW_COUNT);
   const [sheet, setSheet] = useState<{ entry?: LogEntry } | null>(null);
   // The extra row tells whether there are more.
   const { data: items, isError, refetch } = useActivity(taskId, rowCount + 1);

@@ -3,7 +3,7 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { PAGE_SIZE } from "../../constants/limits";
-import { useTaskRelations } from "../../hooks/editor/noteQueries";
+import { INITIAL_SECTION_ROW_COUNT, useTaskRelations } from "../../hooks/editor/noteQueries";
 import type { RelationDirection } from "../../services/editor/taskRelations";
 import { ListCard } from "../ui/Card";
 import { ListRow } from "../ui/ListRow";
@@ -13,11 +13,9 @@ import { AddRelationSheet } from "./AddRelationSheet";
 import { RelationRow } from "./RelationRow";
 import { SectionError } from "./SectionError";
 
-const INITIAL_ROW_COUNT = 8;
-
 function RelationSection({ taskId, direction }: { taskId: string; direction: RelationDirection }) {
   const { t } = useTranslation();
-  const [rowLimit, setRowLimit] = useState(INITIAL_ROW_COUNT);
+  const [rowLimit, setRowLimit] = useState(INITIAL_SECTION_ROW_COUNT);
   const [isEditing, setIsEditing] = useState(false);
   const { data, isError, refetch } = useTaskRelations(taskId, direction, rowLimit);
   if (isError) return <SectionError onRetry={refetch} />;
@@ -56,19 +54,26 @@ function RelationSection({ taskId, direction }: { taskId: string; direction: Rel
 export function RelationSections({ taskId }: { taskId: string }) {
   const { t } = useTranslation();
   const [isAdding, setIsAdding] = useState(false);
+  const hasRelations = [
+    useTaskRelations(taskId, "incoming", INITIAL_SECTION_ROW_COUNT),
+    useTaskRelations(taskId, "outgoing", INITIAL_SECTION_ROW_COUNT),
+  ].some((query) => query.data?.totalCount);
   return (
     <>
       <RelationSection taskId={taskId} direction="incoming" />
       <RelationSection taskId={taskId} direction="outgoing" />
-      <ListCard>
-        <ListRow
-          icon={Plus}
-          iconColor="accent"
-          titleColor="hint"
-          title={t("detail.addRelation")}
-          onPress={() => setIsAdding(true)}
-        />
-      </ListCard>
+      <View>
+        {!hasRelations && <SectionTitle title={t("detail.relationsTitle")} />}
+        <ListCard>
+          <ListRow
+            icon={Plus}
+            iconColor="accent"
+            titleColor="hint"
+            title={t("detail.addRelation")}
+            onPress={() => setIsAdding(true)}
+          />
+        </ListCard>
+      </View>
       {isAdding && <AddRelationSheet taskId={taskId} onClose={() => setIsAdding(false)} />}
     </>
   );

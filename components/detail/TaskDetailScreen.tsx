@@ -1,6 +1,7 @@
 import { router, useLocalSearchParams } from "expo-router";
 import SearchX from "lucide-react-native/icons/search-x";
 import { useTranslation } from "react-i18next";
+import { useAreSectionsPending } from "../../hooks/editor/noteQueries";
 import { goBack } from "../../hooks/navigation";
 import { useTaskDetail } from "../../hooks/tasks/taskQueries";
 import type { TaskDetail } from "../../services/tasks/getTask";
@@ -9,6 +10,7 @@ import { Button } from "../ui/Button";
 import { StateMessage } from "../ui/StateMessage";
 import { Screen, ScreenScrollView } from "../ui/Screen";
 import { ScreenHeader } from "../ui/ScreenHeader";
+import { Skeleton } from "../ui/Skeleton";
 import { ActivitySection } from "./ActivitySection";
 import { OccurrenceHistory } from "./OccurrenceHistory";
 import { RelationSections } from "./RelationSections";
@@ -39,6 +41,7 @@ export function TaskDetailScreen() {
   const { t } = useTranslation();
   const { taskId } = useLocalSearchParams<{ taskId: string }>();
   const detailQuery = useTaskDetail(taskId);
+  const areSectionsPending = useAreSectionsPending(taskId);
 
   return (
     <Screen>
@@ -46,8 +49,9 @@ export function TaskDetailScreen() {
         {detailQuery.data && <TaskHeaderActions task={detailQuery.data.task} />}
       </ScreenHeader>
       <QueryContent query={detailQuery}>
-        {(detail) =>
-          detail ? (
+        {(detail) => {
+          if (areSectionsPending) return <Skeleton />;
+          return detail ? (
             <TaskDetailContent key={taskId} detail={detail} />
           ) : (
             <StateMessage
@@ -61,8 +65,8 @@ export function TaskDetailScreen() {
                 onPress={() => router.navigate("/recycle-bin")}
               />
             </StateMessage>
-          )
-        }
+          );
+        }}
       </QueryContent>
     </Screen>
   );

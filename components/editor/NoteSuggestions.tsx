@@ -22,6 +22,7 @@ import { isSameTag, normalizeTagPath } from "../../lib/tags/tagPath";
 import { normalizeText } from "../../lib/text";
 import type { CalendarDate } from "../../types/dates";
 import { DatePickerSheet } from "../shared/DatePicker";
+import { Badge } from "../ui/Badge";
 import { Chip } from "../ui/Chip";
 import { layout } from "../ui/layout";
 import { ListRow } from "../ui/ListRow";
@@ -97,7 +98,7 @@ function DateSuggestions({ noteInput, trigger }: SuggestionProps) {
             key={date}
             icon={Calendar}
             title={formatRelativeDate(date)}
-            value={formatShortDate(date)}
+            trailing={<Badge label={formatShortDate(date)} />}
             onPress={() => insertDate(date)}
           />
         ))}

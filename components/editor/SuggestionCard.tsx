@@ -7,7 +7,7 @@ import { Card, DividedList } from "../ui/Card";
 
 export const SUGGESTION_ROW_LIMIT = 8;
 /** Leaves the line that is being typed visible above the card and the keyboard. */
-const MAX_WINDOW_FRACTION = 0.21;
+const MAX_WINDOW_FRACTION = 0.2;
 
 export interface SuggestionProps {
   noteInput: NoteInput;

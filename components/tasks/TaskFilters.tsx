@@ -25,7 +25,9 @@ function useTagParameter(onTagPath: (tagPath: string) => void) {
   useEffect(() => {
     if (typeof tagPath !== "string" || tagPath === "") return;
     reportTagPath(normalizeTagPath(tagPath));
-    navigation.setParams({ tagPath: undefined });
+    // The navigator stores the parameter after this effect, which would undo an immediate clear.
+    const timeoutId = setTimeout(() => navigation.setParams({ tagPath: undefined }));
+    return () => clearTimeout(timeoutId);
   }, [navigation, tagPath]);
 }
 

@@ -5,6 +5,8 @@ import { listTaskRelations, type RelationDirection } from "../../services/editor
 import type { Attachment } from "../../types/notes";
 import { useAccountQuery } from "../useAccountQuery";
 
+export const INITIAL_SECTION_ROW_COUNT = 8;
+
 const PAGED = { shouldKeepPreviousData: true, gcTime: 0 };
 
 export function useTagPaths(search: TagSearch) {
@@ -38,6 +40,17 @@ export function useActivity(taskId: string, rowLimit: number) {
     (context) => listActivity(context, taskId, rowLimit),
     PAGED,
   );
+}
+
+/** Loads the first page of each section of the detail, so that they appear together. */
+export function useAreSectionsPending(taskId: string): boolean {
+  const queries = [
+    useTaskRelations(taskId, "incoming", INITIAL_SECTION_ROW_COUNT),
+    useTaskRelations(taskId, "outgoing", INITIAL_SECTION_ROW_COUNT),
+    useActivity(taskId, INITIAL_SECTION_ROW_COUNT + 1),
+  ];
+  // A failed query is pending again while it retries, which must not unmount its section.
+  return queries.some((query) => query.isPending && !query.isFetched);
 }
 
 export function useAttachmentDisplayUri(attachment: Attachment) {

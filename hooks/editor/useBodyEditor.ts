@@ -1,10 +1,11 @@
 import { useState } from "react";
 import type { UseFormReturn } from "react-hook-form";
 import { isImage } from "../../lib/attachments/attachment";
+import { splitTitle } from "../../lib/editor/splitTitle";
 import { buildLineInsertion, findChangedRange } from "../../lib/editor/textEdits";
 import { setChecklistMark } from "../../lib/markdown/rewriteNote";
 import { formatImageReference, removeImageReferences } from "../../lib/markdown/urls";
-import { taskInputSchema, type TaskInput } from "../../lib/tasks/taskInput";
+import type { TaskInput } from "../../lib/tasks/taskInput";
 import type { EditorState } from "../../services/editor/drafts";
 import type { PickedFile } from "../../types/adapters/files";
 import type { Attachment } from "../../types/notes";
@@ -45,15 +46,13 @@ export function useBodyEditor(form: UseFormReturn<TaskInput>, { baseInput, draft
 
   /** Fills an empty title with the first line of `text`, and inserts the rest at the cursor. */
   function insertText(text: string) {
-    const [firstLine = "", ...otherLines] = text.trim().split("\n");
-    const isTitle =
-      !form.getValues("title").trim() && taskInputSchema.shape.title.safeParse(firstLine).success;
-    if (isTitle) {
-      form.setValue("title", firstLine, { shouldValidate: true });
+    const hasTitle = form.getValues("title").trim() !== "";
+    const { title, body } = hasTitle ? { body: text } : splitTitle(text);
+    if (title) {
+      form.setValue("title", title, { shouldValidate: true });
       setTitleRevision((revision) => revision + 1);
     }
-    const bodyText = (isTitle ? otherLines.join("\n") : text).trim();
-    if (bodyText) noteInput.applyEdit({ ...noteInput.getSelection(), text: bodyText });
+    if (body) noteInput.applyEdit({ ...noteInput.getSelection(), text: body });
   }
 
   /** Takes over `file`, which is deleted from the cache. An image is also shown at the cursor. */

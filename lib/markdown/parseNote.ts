@@ -20,10 +20,15 @@ const SYNTAX_MARKERS = ["[", "#", "@", "＃", "＠", "【【", "「「", "［［
 const EMPTY_NOTE: ParsedNote = { tokens: [], checklistItems: [], imageUrls: [] };
 
 const parser = createMarkdownParser({ shouldLinkUrls: false });
+const blockParser = createMarkdownParser({ shouldLinkUrls: false }).disable("inline");
 let cache = { text: "", note: EMPTY_NOTE };
 
 function listLineOffsets(text: string): number[] {
   return [0, ...Array.from(text.matchAll(/\r\n?|\n/g), (match) => match.index + match[0].length)];
+}
+
+function isCheckedItem(block: Token): boolean {
+  return block.markup[1] !== " ";
 }
 
 function getPlainText(block: Token): string {
@@ -53,10 +58,9 @@ function collectBlock(
     const lineText = line.trimStart();
     const lineStart = source.indexOf(lineText, sourceOffset);
     if (contentOffset < 0) {
-      const isChecked = block.markup[1] !== " ";
       note.checklistItems.push({
         markOffset: lineStart + 1,
-        isChecked,
+        isChecked: isCheckedItem(block),
         label: getPlainText(block),
       });
     }
@@ -95,4 +99,13 @@ export function parseNote(text: string): ParsedNote {
   }
   cache = { text, note };
   return note;
+}
+
+/** Returns whether each checklist item is checked. It skips inline parsing, which costs the most. */
+export function listChecklistStates(text: string): boolean[] {
+  if (!text.includes("[") || !/\[[ xX]\]/.test(text)) return [];
+  return blockParser
+    .parse(text, {})
+    .filter((block) => block.type === "inline" && block.markup !== "")
+    .map(isCheckedItem);
 }

@@ -2,6 +2,7 @@ import { MAX_LOG_ENTRY_LENGTH } from "../../constants/noteLimits";
 
 export const detail = {
   notFoundMessage: "If you deleted it recently, it’s in the recycle bin.",
+  relationsTitle: "Relations",
   incoming: "Incoming",
   outgoing: "Outgoing",
   relations: {

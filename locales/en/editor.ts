@@ -42,7 +42,7 @@ export const editor = {
     minutesBefore: "{{leadMinutes}} minutes before",
     hourBefore: "1 hour before",
     dayBefore: "1 day before",
-    needsTime: "A reminder needs a due time. Add one with the task’s date.",
+    needsTime: "Applies once the task’s date has a time.",
   },
   errors: {
     linkFailed: "No app on this phone can open that link",

@@ -3,6 +3,7 @@ import type { Messages, Translation } from "../types";
 
 export const detail: Translation<Messages["detail"]> = {
   notFoundMessage: "如果是最近删除的，可以在回收站里找到。",
+  relationsTitle: "关联",
   incoming: "指向本任务",
   outgoing: "由本任务指向",
   relations: {

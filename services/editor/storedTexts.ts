@@ -47,6 +47,17 @@ export async function listBodyLinks(
   return toLinkBindings(body, linkTargets);
 }
 
+/**
+ * Returns the `from` and `where` clauses that pair each change, whose first item is an id, with its
+ * row. Matching on `rowid` keeps SQLite from scanning the account's rows once for each change.
+ */
+function buildChangesSql(accountId: string, tableName: string, changes: unknown[][]) {
+  const table = sql.table(tableName);
+  return sql`from json_each(${JSON.stringify(changes)}) as change
+    where ${table}.rowid = (select target.rowid from ${table} as target
+      where target.accountId = ${accountId} and target.id = change.value ->> 0)`;
+}
+
 async function storeTexts(context: ServiceContext, texts: readonly StoredText[]) {
   const { database, accountId } = context;
   const bodies = texts.filter(({ logEntryId }) => logEntryId === null);
@@ -68,21 +79,10 @@ async function storeTexts(context: ServiceContext, texts: readonly StoredText[])
   await sql`update tasks set body = change.value ->> 1, searchText = change.value ->> 2,
       checklistCount = change.value ->> 3, checklistDoneCount = change.value ->> 4,
       updatedAt = ${getCurrentInstant(context)}
-    from ${buildChangesSql(accountId, "tasks", taskChanges)} where tasks.rowid = change.targetRowId`.execute(
-    database,
-  );
+    ${buildChangesSql(accountId, "tasks", taskChanges)}`.execute(database);
   await sql`update logEntries set text = change.value ->> 1
-    from ${buildChangesSql(accountId, "logEntries", logChanges)} where logEntries.rowid = change.targetRowId`.execute(
-    database,
-  );
+    ${buildChangesSql(accountId, "logEntries", logChanges)}`.execute(database);
   await replaceTextRelations(context, texts);
-}
-
-/** Joins each change, whose first item is an id, to its row. The join order is fixed. */
-function buildChangesSql(accountId: string, tableName: string, changes: unknown[][]) {
-  return sql`(select target.rowid as targetRowId, item.value
-    from json_each(${JSON.stringify(changes)}) as item cross join ${sql.table(tableName)} as target
-    where target.accountId = ${accountId} and target.id = item.value ->> 0) as change`;
 }
 
 /** Loads the bodies and log entries that have a text relation matching `relationCondition`. */

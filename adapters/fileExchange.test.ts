@@ -1,0 +1,63 @@
+import { getDocumentAsync } from "expo-document-picker";
+import { launchImageLibraryAsync } from "expo-image-picker";
+import { shareAsync } from "expo-sharing";
+import { fileExchangeAdapter } from "./fileExchange";
+
+jest.mock("expo-document-picker", () => ({ getDocumentAsync: jest.fn() }));
+jest.mock("expo-image-picker", () => ({
+  ...jest.requireActual("expo-image-picker"),
+  launchImageLibraryAsync: jest.fn(),
+}));
+jest.mock("expo-sharing", () => ({ shareAsync: jest.fn() }));
+
+test.each([
+  ["pickFile", getDocumentAsync],
+  ["pickImage", launchImageLibraryAsync],
+])("%s returns null when the user cancels", async (method, launchPicker) => {
+  launchPicker.mockResolvedValue({ canceled: true, assets: null });
+
+  expect(await fileExchangeAdapter[method]()).toBeNull();
+});
+
+test("asks for a cached copy of a file of any type", async () => {
+  getDocumentAsync.mockResolvedValue({ assets: null });
+
+  await fileExchangeAdapter.pickFile();
+
+  expect(getDocumentAsync).toHaveBeenLastCalledWith({ type: "*/*", copyToCacheDirectory: true });
+});
+
+test("gives a file with no MIME type the generic one", async () => {
+  getDocumentAsync.mockResolvedValue({ assets: [{ uri: "file:///cache/1", name: "notes" }] });
+
+  expect(await fileExchangeAdapter.pickFile()).toEqual({
+    uri: "file:///cache/1",
+    fileName: "notes",
+    mime: "application/octet-stream",
+  });
+});
+
+test("asks for images in a compatible format", async () => {
+  launchImageLibraryAsync.mockResolvedValue({ assets: null });
+
+  await fileExchangeAdapter.pickImage();
+
+  expect(launchImageLibraryAsync).toHaveBeenLastCalledWith({
+    mediaTypes: ["images"],
+    preferredAssetRepresentationMode: "compatible",
+  });
+});
+
+test("names an unnamed image after its URI", async () => {
+  launchImageLibraryAsync.mockResolvedValue({
+    assets: [{ uri: "file:///cache/1.jpg", fileName: null }],
+  });
+
+  expect(await fileExchangeAdapter.pickImage()).toMatchObject({ fileName: "1.jpg" });
+});
+
+test("passes the MIME type to the share sheet", async () => {
+  await fileExchangeAdapter.shareFile("file:///data/a.pdf", "application/pdf");
+
+  expect(shareAsync).toHaveBeenCalledWith("file:///data/a.pdf", { mimeType: "application/pdf" });
+});
