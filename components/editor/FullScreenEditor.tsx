@@ -1,3 +1,4 @@
+import { useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView, View } from "react-native";
 import { KeyboardAvoidingView } from "react-native-keyboard-controller";
@@ -24,7 +25,16 @@ export function FullScreenEditor({ bodyEditor, isPreviewShown, onExit }: FullScr
   const styles = useStyles();
   const { top, bottom } = useSafeAreaInsets();
   const { noteInput } = bodyEditor;
+  const previewRef = useRef<ScrollView>(null);
+  const [previewHeight, setPreviewHeight] = useState(0);
   useBackButton(onExit);
+
+  /** Scrolls as far through the preview as the cursor is through the text. */
+  function scrollPreviewToCursor(_contentWidth: number, contentHeight: number) {
+    const fraction = noteInput.getSelection().end / Math.max(1, noteInput.getContent().text.length);
+    const y = Math.max(0, contentHeight - previewHeight) * fraction;
+    if (previewHeight > 0) previewRef.current?.scrollTo({ y, animated: false });
+  }
 
   return (
     // The view measures itself below the top inset, and the keyboard covers the bottom inset.
@@ -38,7 +48,10 @@ export function FullScreenEditor({ bodyEditor, isPreviewShown, onExit }: FullScr
       </View>
       {isPreviewShown && (
         <ScrollView
+          ref={previewRef}
           keyboardShouldPersistTaps="always"
+          onLayout={(event) => setPreviewHeight(event.nativeEvent.layout.height)}
+          onContentSizeChange={scrollPreviewToCursor}
           style={[styles.previewPane, noteInput.trigger && styles.hidden]}
           contentContainerStyle={styles.preview}
         >
