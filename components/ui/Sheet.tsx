@@ -69,6 +69,7 @@ function SheetPanel({
   return (
     <KeyboardAvoidingView
       behavior="padding"
+      pointerEvents="box-none"
       keyboardVerticalOffset={SPACING.md - Math.max(insets.bottom, SPACING.md)}
       style={[styles.container, { paddingTop: insets.top + SPACING.xl }]}
     >
@@ -110,7 +111,6 @@ const useStyles = createStyleHook((colors) => ({
     flex: 1,
     alignItems: "center",
     justifyContent: "flex-end",
-    pointerEvents: "box-none",
   },
   slider: { flexShrink: 1, width: "100%", maxWidth: MAX_CONTENT_WIDTH },
   panel: {

@@ -22,6 +22,11 @@
       * {
         scrollbar-width: none;
       }
+      /* On a phone, a multiline input grows with its text. */
+      textarea {
+        field-sizing: content;
+        flex-shrink: 0;
+      }
       #root {
         display: flex;
         width: 100%;

@@ -75,9 +75,13 @@ export async function refreshOccurrenceDates(
     passedDates.map((date) => [createRowKey(context).id, taskId, date]),
   );
 
-  await sql`update tasks set occurrenceDate = current.value ->> 1, occurrenceComputedOn = ${today}
-    from json_each(${currentDates}) as current
-    where tasks.accountId = ${accountId} and tasks.id = current.value ->> 0`.execute(database);
+  // Without `materialized`, SQLite parses `currentDates` once for each task of the account.
+  await sql`with refreshed as materialized (
+      select tasks.rowid as taskRowId, current.value ->> 1 as date
+      from json_each(${currentDates}) as current cross join tasks
+        on tasks.accountId = ${accountId} and tasks.id = current.value ->> 0)
+    update tasks set occurrenceDate = refreshed.date, occurrenceComputedOn = ${today}
+    from refreshed where tasks.rowid = refreshed.taskRowId`.execute(database);
   await sql`insert into occurrences (accountId, id, taskId, date, status)
     select ${accountId}, value ->> 0, value ->> 1, value ->> 2, 'missed'
     from json_each(${JSON.stringify(missedRows)}) where true

@@ -87,3 +87,13 @@ test("a list of 10,000 tasks loads the next section as it scrolls", async ({ pag
     await expect(getRow(page, "Today, ")).toBeAttached({ timeout: 200 });
   }).toPass({ intervals: [0] });
 });
+
+test("tapping outside a sheet closes it", async ({ page, openApp }) => {
+  await openApp("/settings");
+  await tapRow(page, "Appearance");
+  await expect(page.getByRole("dialog")).toBeVisible();
+
+  await page.touchscreen.tap(195, 100);
+
+  await expect(page.getByRole("dialog")).toHaveCount(0);
+});
