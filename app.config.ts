@@ -3,7 +3,14 @@ import "tsx/cjs";
 import type { ExpoConfig } from "expo/config";
 import { COLORS, FONT_FAMILY, FONT_FILES } from "./constants/design/tokens";
 import { version } from "./package.json";
+import {
+  BLOCKED_ANDROID_PERMISSIONS,
+  CHINESE_USAGE_TEXTS,
+  ENGLISH_USAGE_TEXTS,
+} from "./plugins/permissions";
+import { withExactAlarms } from "./plugins/withExactAlarms";
 import { withoutAndroidBackup } from "./plugins/withoutAndroidBackup";
+import { withoutGoogleServices } from "./plugins/withoutGoogleServices";
 import { withoutPushRegistration } from "./plugins/withoutPushRegistration";
 
 const APPLICATION_ID = "app.daylace";
@@ -22,7 +29,12 @@ const config: ExpoConfig = {
   userInterfaceStyle: "automatic",
   icon: "./assets/icon.png",
   updates: { enabled: false },
-  ios: { bundleIdentifier: APPLICATION_ID, supportsTablet: true },
+  locales: { en: { ios: ENGLISH_USAGE_TEXTS }, "zh-Hans": { ios: CHINESE_USAGE_TEXTS } },
+  ios: {
+    bundleIdentifier: APPLICATION_ID,
+    supportsTablet: true,
+    infoPlist: { ...ENGLISH_USAGE_TEXTS },
+  },
   android: {
     package: APPLICATION_ID,
     allowBackup: false,
@@ -31,12 +43,7 @@ const config: ExpoConfig = {
       monochromeImage: "./assets/adaptive-icon.png",
       backgroundColor: COLORS.light.primary,
     },
-    blockedPermissions: [
-      "android.permission.READ_EXTERNAL_STORAGE",
-      "android.permission.WRITE_EXTERNAL_STORAGE",
-      "android.permission.SYSTEM_ALERT_WINDOW",
-      "com.google.android.c2dm.permission.RECEIVE",
-    ],
+    blockedPermissions: BLOCKED_ANDROID_PERMISSIONS,
   },
   plugins: [
     ["expo-router", { sitemap: false }],
@@ -61,9 +68,16 @@ const config: ExpoConfig = {
       { supportedLocales: { ios: ["en", "zh-Hans"], android: ["en", "zh-CN"] } },
     ],
     ["expo-notifications", { icon: "./assets/notification-icon.png", color: COLORS.light.primary }],
+    ["expo-camera", { barcodeScannerEnabled: false }],
+    "expo-speech-recognition",
+    ["expo-secure-store", { configureAndroidBackup: false, faceIDPermission: false }],
+    // For an assistant endpoint on the local network. Android cannot limit it to private addresses.
+    ["expo-build-properties", { android: { usesCleartextTraffic: true } }],
     "react-native-quick-crypto",
   ],
 };
 
-// Mods run in the reverse order of their registration, so these two see what the plugins above add.
-export default withoutPushRegistration(withoutAndroidBackup(config));
+// Mods run in the reverse order of their registration, so these see what the plugins above add.
+export default withExactAlarms(
+  withoutGoogleServices(withoutPushRegistration(withoutAndroidBackup(config))),
+);

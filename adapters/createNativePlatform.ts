@@ -1,11 +1,15 @@
 import type { AppPlatform } from "../types/adapters";
+import { cameraAdapter } from "./camera";
+import { CameraPreview } from "./CameraPreview";
 import { cryptoAdapter } from "./crypto";
 import { fileExchangeAdapter } from "./fileExchange";
 import { createFileSystemAdapter } from "./fileSystem";
 import { createNotificationAdapter } from "./notifications";
+import { speechAdapter } from "./speech";
 import { sqliteAdapter } from "./sqlite";
 import { systemAdapter } from "./system";
 import { SystemTimePicker } from "./SystemTimePicker";
+import { textRecognitionAdapter } from "./textRecognition";
 
 export function createNativePlatform(): AppPlatform {
   return {
@@ -17,7 +21,10 @@ export function createNativePlatform(): AppPlatform {
       fileSystem: createFileSystemAdapter(),
       fileExchange: fileExchangeAdapter,
       notifications: createNotificationAdapter(),
+      speech: speechAdapter,
+      camera: cameraAdapter,
+      textRecognition: textRecognitionAdapter,
     },
-    views: { SystemTimePicker },
+    views: { SystemTimePicker, CameraPreview },
   };
 }

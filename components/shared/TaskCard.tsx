@@ -21,12 +21,18 @@ interface TaskCardProps extends Pick<
   task: TaskSummary;
   onToggleDone: () => unknown;
   shouldShowUnblockCount?: boolean;
+  /** Defined while the list is selecting tasks. A tap then calls `onToggleSelected`. */
+  isSelected?: boolean;
+  /** Also called for a long press. */
+  onToggleSelected?: () => void;
 }
 
 export function TaskCard({
   task,
   onToggleDone,
   shouldShowUnblockCount,
+  isSelected,
+  onToggleSelected,
   ...accessibilityProps
 }: TaskCardProps) {
   const { t } = useTranslation();
@@ -37,14 +43,28 @@ export function TaskCard({
     t("tasks.priorityLabel", { priority: t(`tasks.priorities.${task.priority}`) }),
     ...badges.map((badge) => badge.description ?? badge.label),
   ].join(", ");
+  const isSelecting = isSelected !== undefined && onToggleSelected !== undefined;
 
   return (
-    <Card isPadded={false} style={[styles.card, !task.isDone && styles[task.dueState]]}>
-      <Checkbox label={task.title} isChecked={task.isDone} onToggle={onToggleDone} />
+    <Card
+      isPadded={false}
+      style={[styles.card, !task.isDone && styles[task.dueState], isSelected && styles.selected]}
+    >
+      {isSelecting ? (
+        <Checkbox
+          shape="square"
+          label={t("bulk.selectTask", { title: task.title })}
+          isChecked={isSelected}
+          onToggle={onToggleSelected}
+        />
+      ) : (
+        <Checkbox label={task.title} isChecked={task.isDone} onToggle={onToggleDone} />
+      )}
       <Touchable
         {...accessibilityProps}
         aria-label={description}
-        onPress={() => openTask(task.id)}
+        onPress={isSelecting ? onToggleSelected : () => openTask(task.id)}
+        onLongPress={onToggleSelected}
         style={styles.content}
       >
         <View style={styles.titleRow}>
@@ -73,6 +93,7 @@ const useStyles = createStyleHook((colors) => ({
   overdue: { borderColor: colors.dangerBorder },
   urgent: { borderColor: colors.urgentBorder },
   normal: {},
+  selected: { borderColor: colors.accent, boxShadow: `0 0 0 1px ${colors.accent}` },
   content: { flex: 1, gap: 6, paddingVertical: 11, paddingRight: SPACING.md },
   titleRow: { flexDirection: "row", gap: SPACING.sm },
   priorityDot: { marginTop: 6 },

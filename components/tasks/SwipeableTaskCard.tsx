@@ -15,6 +15,9 @@ interface SwipeableTaskCardProps {
   task: TaskSummary;
   actions: TaskActions;
   shouldShowUnblockCount?: boolean;
+  /** Defined while the list is selecting tasks. */
+  isSelected?: boolean;
+  onToggleSelected?: (taskId: string) => void;
 }
 
 /** A reload returns new objects for unchanged tasks, so the props are compared by value. */
@@ -26,6 +29,8 @@ export const SwipeableTaskCard = memo(function SwipeableTaskCard({
   task,
   actions,
   shouldShowUnblockCount,
+  isSelected,
+  onToggleSelected,
 }: SwipeableTaskCardProps) {
   const { t } = useTranslation();
   const pinAction: SwipeAction = {
@@ -40,20 +45,32 @@ export const SwipeableTaskCard = memo(function SwipeableTaskCard({
     color: "destructive",
     onPress: () => actions.deleteTask(task),
   };
+  const toggleSelected = onToggleSelected && (() => onToggleSelected(task.id));
+  const accessibilityActions = [
+    { name: "pin", ...pinAction },
+    { name: "delete", ...deleteAction },
+    ...(toggleSelected
+      ? [{ name: "select", label: t("bulk.select"), onPress: toggleSelected }]
+      : []),
+  ];
 
   return (
     <View style={styles.row}>
-      <SwipeRow itemId={task.id} leftAction={pinAction} rightAction={deleteAction}>
+      <SwipeRow
+        itemId={task.id}
+        leftAction={pinAction}
+        rightAction={deleteAction}
+        isDisabled={isSelected !== undefined}
+      >
         <TaskCard
           task={task}
           onToggleDone={() => actions.toggleDone(task)}
           shouldShowUnblockCount={shouldShowUnblockCount}
-          accessibilityActions={[
-            { name: "pin", label: pinAction.label },
-            { name: "delete", label: deleteAction.label },
-          ]}
+          isSelected={isSelected}
+          onToggleSelected={toggleSelected}
+          accessibilityActions={accessibilityActions.map(({ name, label }) => ({ name, label }))}
           onAccessibilityAction={({ nativeEvent }) =>
-            (nativeEvent.actionName === "delete" ? deleteAction : pinAction).onPress()
+            accessibilityActions.find(({ name }) => name === nativeEvent.actionName)?.onPress()
           }
         />
       </SwipeRow>

@@ -1,8 +1,13 @@
+import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
+import { SPACING } from "../../constants/design/tokens";
+import { useBulkReschedule } from "../../hooks/bulk/useBulkReschedule";
+import type { TaskSelection } from "../../hooks/bulk/useTaskSelection";
 import { useTaskActions } from "../../hooks/tasks/useTaskActions";
 import type { TaskSection } from "../../services/tasks/getTaskList";
 import type { SectionId, TaskFilter, TaskSummary } from "../../types/tasks";
+import { RescheduleSheet } from "../bulk/RescheduleSheet";
 import { AnimatedList } from "../ui/AnimatedList";
 import { layout } from "../ui/layout";
 import { SectionTitle } from "../ui/SectionTitle";
@@ -28,6 +33,7 @@ function flattenSections(sections: TaskSection[]): ListItem[] {
 interface TaskSectionListProps {
   sections: TaskSection[];
   filter: TaskFilter;
+  selection: TaskSelection;
   onToggleSection: (sectionId: SectionId) => void;
   onEndReached: () => void;
 }
@@ -35,16 +41,41 @@ interface TaskSectionListProps {
 export function TaskSectionList({
   sections,
   filter,
+  selection,
   onToggleSection,
   onEndReached,
 }: TaskSectionListProps) {
   const { t } = useTranslation();
   const actions = useTaskActions();
+  const { rescheduleOverdueTasks } = useBulkReschedule();
+  const [isRescheduling, setIsRescheduling] = useState(false);
+  const { selectedIds, isSelecting } = selection;
+  const overdueCount = sections.find((section) => section.id === "overdue")?.taskCount ?? 0;
+
+  function getSectionAction({ id, tasks, isCollapsed }: TaskSection) {
+    if (!isSelecting) {
+      return id === "overdue"
+        ? { label: t("bulk.reschedule"), onPress: () => setIsRescheduling(true) }
+        : undefined;
+    }
+    if (isCollapsed) return undefined;
+    const isSectionSelected = tasks.every((task) => selectedIds.has(task.id));
+    return {
+      label: t(isSectionSelected ? "bulk.deselectAll" : "bulk.selectAll"),
+      onPress: () => selection.setSectionSelected(id, !isSectionSelected),
+    };
+  }
 
   function renderItem({ item }: { item: ListItem }) {
     if (!isSection(item)) {
       return (
-        <SwipeableTaskCard task={item} actions={actions} shouldShowUnblockCount={filter.isReady} />
+        <SwipeableTaskCard
+          task={item}
+          actions={actions}
+          shouldShowUnblockCount={filter.isReady}
+          isSelected={isSelecting ? selectedIds.has(item.id) : undefined}
+          onToggleSelected={selection.toggleTask}
+        />
       );
     }
     return (
@@ -53,6 +84,7 @@ export function TaskSectionList({
           title={t(`tasks.sections.${item.id}`)}
           count={item.taskCount}
           isDanger={item.id === "overdue"}
+          action={getSectionAction(item)}
           isCollapsed={item.isCollapsed}
           onToggle={() => onToggleSection(item.id)}
         />
@@ -61,16 +93,25 @@ export function TaskSectionList({
   }
 
   return (
-    <AnimatedList
-      data={flattenSections(sections)}
-      resetKey={JSON.stringify(filter)}
-      renderItem={renderItem}
-      getItemType={(item) => (isSection(item) ? "section" : "task")}
-      ListHeaderComponent={filter.searchText ? null : TodayProgressCard}
-      onEndReached={onEndReached}
-      contentContainerStyle={styles.content}
-    />
+    <>
+      <AnimatedList
+        data={flattenSections(sections)}
+        resetKey={JSON.stringify(filter)}
+        renderItem={renderItem}
+        getItemType={(item) => (isSection(item) ? "section" : "task")}
+        ListHeaderComponent={filter.searchText ? null : TodayProgressCard}
+        onEndReached={onEndReached}
+        contentContainerStyle={styles.content}
+      />
+      {isRescheduling && (
+        <RescheduleSheet
+          subtitle={t("bulk.taskCount", { count: overdueCount })}
+          onSelect={(dueDate) => rescheduleOverdueTasks(filter, dueDate)}
+          onClose={() => setIsRescheduling(false)}
+        />
+      )}
+    </>
   );
 }
 
-const styles = StyleSheet.create({ content: { paddingBottom: 80 } });
+const styles = StyleSheet.create({ content: { paddingBottom: SPACING.sm } });

@@ -5,18 +5,21 @@ import SearchX from "lucide-react-native/icons/search-x";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { SCREEN_MARGIN } from "../../constants/design/tokens";
 import { useAccount } from "../../contexts/AccountContext";
 import { useDates } from "../../contexts/DateContext";
+import { useTaskSelection } from "../../hooks/bulk/useTaskSelection";
 import { openNewTaskEditor } from "../../hooks/navigation";
 import { useHasTasks } from "../../hooks/tasks/taskQueries";
 import { useSectionedTasks } from "../../hooks/tasks/useSectionedTasks";
+import { getFilterDefaults } from "../../lib/capture/captureFields";
 import type { TaskFilter } from "../../types/tasks";
+import { BulkActionBar } from "../bulk/BulkActionBar";
+import { CaptureBar } from "../capture/CaptureBar";
 import { QueryContent } from "../shared/QueryContent";
 import { Avatar } from "../ui/Avatar";
 import { Button } from "../ui/Button";
 import { StateMessage } from "../ui/StateMessage";
-import { IconButton } from "../ui/IconButton";
+import { layout } from "../ui/layout";
 import { Screen } from "../ui/Screen";
 import { ScreenHeader } from "../ui/ScreenHeader";
 import { Touchable } from "../ui/Touchable";
@@ -30,26 +33,38 @@ export function TasksScreen() {
   const [filter, setFilter] = useState<TaskFilter>({});
   const { listQuery, toggleSection, loadNextPage } = useSectionedTasks(filter);
   const hasTasks = useHasTasks().data ?? true;
+  const selection = useTaskSelection(filter);
+  const defaults = getFilterDefaults(filter);
 
-  function addTask() {
-    const { category, priority, tagPath } = filter;
-    openNewTaskEditor({ category, priority, tags: tagPath ? [tagPath] : undefined });
+  /** A bulk action must not reach tasks that the new filter hides. */
+  function changeFilter(nextFilter: TaskFilter) {
+    selection.clearSelection();
+    setFilter(nextFilter);
   }
 
   return (
     <Screen>
-      <ScreenHeader title={t("tasks.title")} subtitle={formatDate(today, "weekdayMonthDay")}>
-        <Touchable
-          aria-label={t("settings.title")}
-          onPress={() => router.navigate("/settings")}
-          style={styles.avatarButton}
-        >
-          <Avatar name={account.username} />
-        </Touchable>
-      </ScreenHeader>
+      <View style={styles.header}>
+        {selection.isSelecting ? (
+          <ScreenHeader
+            title={t("bulk.selectedCount", { count: selection.selectedIds.size })}
+            onClose={selection.clearSelection}
+          />
+        ) : (
+          <ScreenHeader title={t("tasks.title")} subtitle={formatDate(today, "weekdayMonthDay")}>
+            <Touchable
+              aria-label={t("settings.title")}
+              onPress={() => router.navigate("/settings")}
+              style={styles.avatarButton}
+            >
+              <Avatar name={account.username} />
+            </Touchable>
+          </ScreenHeader>
+        )}
+      </View>
       {hasTasks ? (
-        <>
-          <TaskFilters filter={filter} onChange={setFilter} />
+        <View style={layout.fill}>
+          <TaskFilters filter={filter} onChange={changeFilter} />
           <QueryContent query={listQuery}>
             {({ sections }) =>
               sections.length > 0 ? (
@@ -68,30 +83,34 @@ export function TasksScreen() {
                   <Button
                     variant="secondary"
                     label={t("tasks.noResults.action")}
-                    onPress={() => setFilter({})}
+                    onPress={() => changeFilter({})}
                   />
                 </StateMessage>
               )
             }
           </QueryContent>
-        </>
+        </View>
       ) : (
         <StateMessage
           icon={CircleCheck}
           title={t("tasks.empty.title")}
           message={t("tasks.empty.message")}
         >
-          <Button icon={Plus} label={t("tasks.addTask")} onPress={addTask} />
+          <Button
+            icon={Plus}
+            label={t("tasks.addTask")}
+            onPress={() => openNewTaskEditor(defaults)}
+          />
         </StateMessage>
       )}
-      <View style={styles.addButton}>
-        <IconButton variant="filled" icon={Plus} label={t("tasks.newTask")} onPress={addTask} />
-      </View>
+      <CaptureBar defaults={defaults} isHidden={selection.isSelecting} />
+      {selection.isSelecting && <BulkActionBar selection={selection} />}
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
   avatarButton: { padding: 2 },
-  addButton: { position: "absolute", right: SCREEN_MARGIN, bottom: SCREEN_MARGIN },
+  // Both headers have this height, so the list does not move when a selection starts.
+  header: { minHeight: 64, justifyContent: "center" },
 });

@@ -25,20 +25,21 @@ interface SwipeRowProps {
   itemId: string;
   leftAction: SwipeAction;
   rightAction: SwipeAction;
+  isDisabled?: boolean;
   children: ReactNode;
 }
 
-export function SwipeRow({ itemId, leftAction, rightAction, children }: SwipeRowProps) {
+export function SwipeRow({ itemId, leftAction, rightAction, isDisabled, children }: SwipeRowProps) {
   const colors = useColors();
   const swipeableRef = useRef<SwipeableMethods>(null);
   // The buttons exist only during a swipe, so closed rows are cheap and quiet for screen readers.
   const [swipedItemId, setSwipedItemId] = useState<string | null>(null);
-  useEffect(() => swipeableRef.current?.reset(), [itemId]);
+  useEffect(() => swipeableRef.current?.reset(), [itemId, isDisabled]);
 
   function renderAction({ label, icon, color, onPress }: SwipeAction, side: "left" | "right") {
     return (
       <View style={styles.slot}>
-        {swipedItemId === itemId && (
+        {swipedItemId === itemId && !isDisabled && (
           <Touchable
             onPress={() => {
               swipeableRef.current?.close();
@@ -59,6 +60,7 @@ export function SwipeRow({ itemId, leftAction, rightAction, children }: SwipeRow
   return (
     <Swipeable
       ref={swipeableRef}
+      enabled={!isDisabled}
       overshootLeft={false}
       overshootRight={false}
       containerStyle={styles.container}

@@ -1,8 +1,10 @@
 import type { Adapters } from "../../types/adapters";
+import { createFakeCamera, createFakeTextRecognition } from "./camera";
 import { createFakeClock } from "./clock";
 import { webCrypto } from "./crypto";
 import { createFailureSwitch } from "./failures";
 import { createFakeNotifications } from "./notifications";
+import { createFakeSpeech } from "./speech";
 
 /** The adapters that differ between the browser and Node. */
 type HostAdapters = Pick<Adapters, "sqlite" | "fileSystem" | "fileExchange" | "system">;
@@ -20,6 +22,9 @@ export function createStandIns<Host extends HostAdapters>(host: Host, clockOptio
     clock,
     crypto: webCrypto,
     notifications: createFakeNotifications(clock),
+    speech: createFakeSpeech(),
+    camera: createFakeCamera(),
+    textRecognition: createFakeTextRecognition(),
   };
   const failures = createFailureSwitch();
   return { adapters: failures.wrapAdapters(adapters), standIns: { ...adapters, failures } };

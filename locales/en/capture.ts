@@ -1,1 +1,73 @@
-export const capture = {};
+import { MAX_CAPTURE_LINE_COUNT } from "../../constants/capture";
+
+export const capture = {
+  fieldLabel: "Add a task",
+  placeholder: "Add a task…",
+  submit: "Add this task",
+  expand: "Open in the editor",
+  dismissChip: "{{label}}. Keep as part of the title",
+  added: "Task added · {{schedule}}",
+  lines: {
+    title_one: "{{count}} line",
+    title_other: "{{count}} lines",
+    pastedTitle: "One task per line?",
+    hint: "Choose the lines to keep, and tap one to correct it.",
+    lineLabel: "Line {{number}}",
+    keepLine: "Keep line {{number}}",
+    fillTask: "Fill one task",
+    createTasks_one: "Add {{count}} task",
+    createTasks_other: "Add {{count}} tasks",
+    created_one: "{{count}} task added",
+    created_other: "{{count}} tasks added",
+    tooMany: `Add at most ${MAX_CAPTURE_LINE_COUNT} lines at a time`,
+  },
+  voice: {
+    title: "Voice input",
+    languages: { en: "English", "zh-CN": "中文" },
+    privacy: "Your voice stays on this phone.",
+    example: { en: "Try “Pay rent Friday 9am”", "zh-CN": "Try “周五下午3点提交周报”" },
+    starting: "Getting ready…",
+    listening: "Listening…",
+    ended: "Paused. Tap the microphone to go on.",
+    noSpeech: "Nothing was heard. Tap the microphone to try again.",
+    interrupted: "Listening was interrupted. Tap the microphone to go on.",
+    pause: "Pause listening",
+    resume: "Start listening",
+    confirm: "Use this text",
+    denied: {
+      title: "Microphone access is off",
+      message: "Allow Daylace to use the microphone in Settings, then try again.",
+    },
+    unavailable: {
+      title: "Speech recognition unavailable",
+      ios: "This phone has no offline model for this language. In Settings › General › Keyboard, turn on Dictation and add the language’s keyboard, then wait on Wi-Fi for the download.",
+      android:
+        "Voice input needs Android 13 or later and this language’s offline model. In the phone’s Settings, search for “On-device recognition” and add the language.",
+    },
+  },
+  camera: {
+    title: "Scan text",
+    privacy: "Text is read on this phone.",
+    hint: "Fill the frame with the text and hold still.",
+    takePhoto: "Take photo",
+    pickPhoto: "Choose a photo",
+    torchOn: "Turn the light on",
+    torchOff: "Turn the light off",
+    retake: "Retake",
+    recognizing: "Reading the text…",
+    attachPhoto: "Attach the photo",
+    denied: {
+      title: "Camera access is off",
+      message: "Allow Daylace to use the camera in Settings, or choose a photo you already have.",
+    },
+    unavailable: {
+      title: "The camera didn’t start",
+      message: "Another app may be using it. Try again, or choose a photo you already have.",
+    },
+    noText: {
+      title: "No text found",
+      message: "Move closer, add light and keep the page flat. Chinese and English both work.",
+    },
+    failed: { title: "Couldn’t read this photo", message: "Take it again, or choose another one." },
+  },
+};

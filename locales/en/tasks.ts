@@ -7,7 +7,10 @@ export const tasks = {
   searchPlaceholder: "Search tasks, notes and tags",
   filters: { all: "All", ready: "Ready" },
   progress: { title: "Today’s progress", count: "{{doneCount}} of {{totalCount}} done" },
-  empty: { title: "No tasks yet", message: "Add the first thing on your mind." },
+  empty: {
+    title: "No tasks yet",
+    message: "Type it, say it or photograph it.\nTry “Pay rent Friday 9am”.",
+  },
   noResults: {
     title: "No matching tasks",
     message: "Try other words, or clear the filters.",

@@ -8,7 +8,7 @@ export const tasks: Translation<Messages["tasks"]> = {
   searchPlaceholder: "搜索任务、备注和标签",
   filters: { all: "全部", ready: "可开始" },
   progress: { title: "今日进度", count: "已完成 {{doneCount}}/{{totalCount}}" },
-  empty: { title: "还没有任务", message: "把想到的第一件事记下来吧。" },
+  empty: { title: "还没有任务", message: "打字、说话或拍照都可以。\n试试“周五上午9点交房租”。" },
   noResults: {
     title: "没有匹配的任务",
     message: "换个关键词，或清除筛选条件。",

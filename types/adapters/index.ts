@@ -1,5 +1,11 @@
 import type { ComponentType } from "react";
 import type { TimeOfDay } from "../dates";
+import type {
+  CameraAdapter,
+  CameraPreviewProps,
+  SpeechAdapter,
+  TextRecognitionAdapter,
+} from "./capture";
 import type { FileExchangeAdapter, FileSystemAdapter } from "./files";
 import type { NotificationAdapter } from "./notifications";
 
@@ -53,12 +59,17 @@ export interface Adapters {
   fileSystem: FileSystemAdapter;
   fileExchange: FileExchangeAdapter;
   notifications: NotificationAdapter;
+  speech: SpeechAdapter;
+  camera: CameraAdapter;
+  textRecognition: TextRecognitionAdapter;
 }
 
 /** Native views, which an entry point passes in like the adapters. */
 export interface NativeViews {
   /** A dialog on Android and an inline wheel on iOS. */
   SystemTimePicker: ComponentType<SystemTimePickerProps>;
+  /** The back camera's live image, which fills its parent. */
+  CameraPreview: ComponentType<CameraPreviewProps>;
 }
 
 /** What an entry point hands to the app. */

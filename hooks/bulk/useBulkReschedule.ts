@@ -1,0 +1,39 @@
+import { useTranslation } from "react-i18next";
+import { useAccount } from "../../contexts/AccountContext";
+import { useFeedback } from "../../contexts/FeedbackContext";
+import { listSectionTaskIds } from "../../services/bulk/bulkEdit";
+import { applyBulkDateChanges, computeBulkDateChanges } from "../../services/bulk/bulkReschedule";
+import type { CalendarDate } from "../../types/dates";
+import type { TaskFilter } from "../../types/tasks";
+import { useRunAction } from "../useRunAction";
+
+/** A null `dueDate` removes the tasks' dates. `onSuccess` runs after the commit. */
+export function useBulkReschedule(onSuccess?: () => void) {
+  const { t } = useTranslation();
+  const { serviceContext } = useAccount();
+  const { showToast } = useFeedback();
+  const { runAction, showErrorToast } = useRunAction();
+
+  async function moveTasks(taskIds: readonly string[], dueDate: CalendarDate | null) {
+    const changes = await computeBulkDateChanges(serviceContext, taskIds, dueDate);
+    const [count, totalCount] = [changes.length, taskIds.length];
+    if (count === 0) return showToast({ message: t("bulk.toasts.noneRescheduled"), isError: true });
+
+    await runAction((context) => applyBulkDateChanges(context, changes), {
+      successMessage:
+        count < totalCount
+          ? t("bulk.toasts.partlyRescheduled", { count, totalCount })
+          : t("bulk.toasts.rescheduled", { count }),
+      onSuccess,
+    });
+  }
+
+  return {
+    rescheduleTasks: (taskIds: readonly string[], dueDate: CalendarDate | null) =>
+      moveTasks(taskIds, dueDate).catch(showErrorToast),
+    rescheduleOverdueTasks: (filter: TaskFilter, dueDate: CalendarDate | null) =>
+      listSectionTaskIds(serviceContext, "overdue", filter)
+        .then((taskIds) => moveTasks(taskIds, dueDate))
+        .catch(showErrorToast),
+  };
+}
