@@ -33,7 +33,10 @@ const config: ExpoConfig = {
   ios: {
     bundleIdentifier: APPLICATION_ID,
     supportsTablet: true,
-    infoPlist: { ...ENGLISH_USAGE_TEXTS },
+    infoPlist: {
+      ...ENGLISH_USAGE_TEXTS,
+      NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true },
+    },
   },
   android: {
     package: APPLICATION_ID,

@@ -12,7 +12,7 @@ import { useCaptureEntry } from "../../hooks/capture/useCaptureEntry";
 import { useKeyboardFocus } from "../../hooks/capture/useKeyboardFocus";
 import type { AttachPhoto } from "../../hooks/capture/useLineActions";
 import { openNewTaskEditor } from "../../hooks/navigation";
-import type { TaskInput } from "../../lib/tasks/taskInput";
+import type { CaptureDefaults } from "../../lib/capture/captureFields";
 import { FieldError } from "../ui/FieldError";
 import { IconButton } from "../ui/IconButton";
 import { Input } from "../ui/Input";
@@ -23,8 +23,7 @@ import { KeyboardDock } from "./KeyboardDock";
 import { RoundButton } from "./RoundButton";
 
 interface CaptureBarProps {
-  /** The fields of a new task that its text leaves open. */
-  defaults: Partial<TaskInput>;
+  defaults: CaptureDefaults;
   /** If given, a scanned photo can be attached to the tasks that it creates. */
   attachPhoto?: AttachPhoto;
   /** A hidden bar keeps its text. */

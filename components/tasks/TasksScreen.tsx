@@ -71,6 +71,7 @@ export function TasksScreen() {
                 <TaskSectionList
                   sections={sections}
                   filter={filter}
+                  selection={selection}
                   onToggleSection={toggleSection}
                   onEndReached={loadNextPage}
                 />

@@ -7,6 +7,7 @@ import {
   buildCaptureFields,
   loadCaptureParser,
   splitCaptureLines,
+  type CaptureDefaults,
 } from "../../lib/capture/captureFields";
 import { joinTranscripts } from "../../lib/capture/joinTranscripts";
 import { getErrorMessage } from "../../lib/getErrorMessage";
@@ -20,7 +21,7 @@ interface CaptureDraft {
   text: string;
   dismissedPhrases: string[];
   /** The values that were picked through the chips. */
-  pickedFields: Partial<TaskInput>;
+  pickedFields: CaptureDefaults;
 }
 
 const EMPTY_DRAFT: CaptureDraft = { text: "", dismissedPhrases: [], pickedFields: {} };
@@ -28,7 +29,7 @@ const EMPTY_DRAFT: CaptureDraft = { text: "", dismissedPhrases: [], pickedFields
 /** The state of the one-line entry, whose input at `inputRef` is uncontrolled. */
 export function useCaptureEntry(
   inputRef: RefObject<TextInput | null>,
-  filterDefaults: Partial<TaskInput>,
+  filterDefaults: CaptureDefaults,
 ) {
   const { t } = useTranslation();
   const dates = useDates();
@@ -103,7 +104,7 @@ export function useCaptureEntry(
     setText: (text: string) => updateDraft({ text }),
     appendText: (text: string) =>
       replaceDraft({ ...draft, text: joinTranscripts(draft.text, text) }),
-    pickFields: (fields: Partial<TaskInput>) =>
+    pickFields: (fields: CaptureDefaults) =>
       updateDraft({ pickedFields: { ...draft.pickedFields, ...fields } }),
     dismissPhrases: (phrases: string[]) =>
       updateDraft({ dismissedPhrases: [...draft.dismissedPhrases, ...phrases] }),

@@ -1,6 +1,6 @@
 import { useTranslation } from "react-i18next";
 import { usePlatform } from "../../contexts/PlatformContext";
-import { fitEditorFields, mergeLines } from "../../lib/capture/captureFields";
+import { fitEditorFields, mergeLines, type CaptureDefaults } from "../../lib/capture/captureFields";
 import type { TaskInput } from "../../lib/tasks/taskInput";
 import { createTasksFromLines } from "../../services/capture/createTasksFromLines";
 import type { ServiceContext } from "../../services/context";
@@ -27,7 +27,7 @@ export type AttachPhoto = (
 ) => Promise<unknown>;
 
 /** Turns pasted or photographed lines into one task, or into one task each. */
-export function useLineActions(defaults: Partial<TaskInput>, attachPhoto?: AttachPhoto) {
+export function useLineActions(defaults: CaptureDefaults, attachPhoto?: AttachPhoto) {
   const { t } = useTranslation();
   const { clock } = usePlatform().adapters;
   const { runAction, showErrorToast } = useRunAction();

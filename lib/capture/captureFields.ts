@@ -1,5 +1,5 @@
 import { MAX_TITLE_LENGTH } from "../../constants/limits";
-import type { TaskFilter } from "../../types/tasks";
+import type { Schedule, TaskFilter } from "../../types/tasks";
 import { pickSchedule } from "../tasks/schedule";
 import { taskInputSchema, type TaskInput } from "../tasks/taskInput";
 import { normalizeText } from "../text";
@@ -9,6 +9,9 @@ import type { ParsedCapture } from "./parseCaptureText";
 /** A bullet, a list number or a checkbox at the start of a line. */
 const LIST_MARKER_PATTERN =
   /^(?:[-*+–](?:\s+|$)|[•·●○◦▪□☐]\s*|\d{1,3}(?:[.)]\s+|[、）]\s*|\.(?=[\u4E00-\u9FFF])))?(?:\[[ xX]?\]\s*)?/;
+
+/** The values of a new task that its text can replace. */
+export type CaptureDefaults = Partial<Schedule & Pick<TaskInput, "priority" | "category" | "tags">>;
 
 /** Evaluates the parser, and chrono-node with it, on the first call. */
 export async function loadCaptureParser() {
@@ -24,7 +27,7 @@ export function splitCaptureLines(text: string): string[] {
 }
 
 /** Returns the fields with which a new task passes `filter`. */
-export function getFilterDefaults({ category, priority, tagPath }: TaskFilter): Partial<TaskInput> {
+export function getFilterDefaults({ category, priority, tagPath }: TaskFilter): CaptureDefaults {
   return {
     ...(category && { category }),
     ...(priority && { priority }),
@@ -35,7 +38,7 @@ export function getFilterDefaults({ category, priority, tagPath }: TaskFilter): 
 /** What the text says replaces `defaults`, except that the tags of both are kept. */
 export function buildCaptureFields(
   parsed: ParsedCapture,
-  defaults: Partial<TaskInput>,
+  defaults: CaptureDefaults,
 ): Partial<TaskInput> {
   const paths = [...(defaults.tags ?? []), ...parsed.tags];
   return {
@@ -48,11 +51,7 @@ export function buildCaptureFields(
 }
 
 /** Returns one task's fields for each line. A line with no other words is a title as a whole. */
-export async function parseLines(
-  lines: readonly string[],
-  now: Date,
-  defaults: Partial<TaskInput>,
-) {
+export async function parseLines(lines: readonly string[], now: Date, defaults: CaptureDefaults) {
   const parseCaptureText = await loadCaptureParser();
   return lines.map((line) => {
     const parsed = parseCaptureText(line, now);
@@ -64,7 +63,7 @@ export async function parseLines(
 export async function mergeLines(
   lines: readonly string[],
   now: Date,
-  defaults: Partial<TaskInput>,
+  defaults: CaptureDefaults,
 ): Promise<Partial<TaskInput>> {
   const [fields] = await parseLines(lines.slice(0, 1), now, defaults);
   return { ...fields, body: lines.slice(1).join("\n") };

@@ -1,4 +1,4 @@
-import { casual as chrono } from "chrono-node/zh/hans";
+import { hans } from "chrono-node/zh";
 import type { RepeatKind } from "../../types/tasks";
 import {
   addDays,
@@ -19,7 +19,7 @@ import { RECOGNIZED_MASK } from "./phraseScanner";
 
 const DIGITS = "零一二三四五六七八九";
 const NUMERAL = String.raw`[\d${DIGITS}两十]`;
-const NUMBER = String.raw`(?:\d{1,3}|[${DIGITS}两十]{1,3})`;
+const NUMBER = String.raw`(?:\d{1,3}|[二三四五六七八九]?十[一二三四五六七八九]?|零?[${DIGITS}两])`;
 const WEEK = "(?:周|星期|礼拜)";
 /** Excludes words that only start like a weekday, such as 周三次, 周日志 and 周一起. */
 const WEEKDAY =
@@ -27,18 +27,21 @@ const WEEKDAY =
 const DAY_PERIOD = "(?:凌晨|清晨|早上|早晨|上午|中午|下午|傍晚|晚上|夜里)";
 const DEADLINE_SUFFIX = "(?:之前|以前|前(?![往台端去]))?";
 const AT_WORD_START = String.raw`(?<![^\s,:${RECOGNIZED_MASK}])`;
+/** Elsewhere, a period describes the next noun: 统计每天新增用户. */
+const AT_CLAUSE_START = `(?:${AT_WORD_START}|(?<=记得|坚持|[我要]))`;
 const MINUTES = String.raw`(半|[一三]刻|钟|整(?!理)|${NUMBER}分(?![享析配类])|[0-5]\d|[二三四五]?十五?(?![个分]))`;
 /** Nouns that a period describes, as in 本周总结. */
 const PERIOD_NOUN =
   "(?!总结|计划|工作|报|日[志报程记历]|周报|月报|安排|目标|预算|账单|任务|菜单|头条|方舟|一[次起题]|[两二三四五六]次)";
 
-const TITLE_PREFIX_PATTERN = /(?:[第每从至]|(?:改|推迟|延期|挪|提前)到|关于)$/;
+const TITLE_PREFIX_PATTERN = /(?:[第每从至给找和跟与]|(?:改|推迟|延期|挪|提前)到|关于)$/;
 const TITLE_SUFFIX_PATTERN = new RegExp(
   `^(?:${DAY_PERIOD}?(?:${NUMBER}[点:]${MINUTES}?)?的|[到至和或、,~-]${WEEK}${WEEKDAY}|、?[二三四五六]{1,4}(?![点个十]))`,
 );
 
+/** Includes a leading 在 or 于, unless it ends another word. */
 function buildPattern(source: string): RegExp {
-  return new RegExp(source, "g");
+  return new RegExp(`(?:(?<![现存正实关对由终属])[在于])?(?:${source})`, "g");
 }
 
 /** Parses Arabic digits, or Chinese numerals below 100. */
@@ -87,7 +90,7 @@ const repeatRules: Grammar["repeatRules"] = [
     resolveValue: () => ({ kind: "weekdays" }),
   },
   {
-    pattern: buildPattern(`每隔一?(天|${WEEK})(?:的?${WEEK}?(${WEEKDAY}))?`),
+    pattern: buildPattern(`(?:每|${AT_WORD_START})隔一?(天|${WEEK})(?:的?${WEEK}?(${WEEKDAY}))?`),
     resolveValue: ([, unit = "", name]) => ({
       kind: parseRepeatKind(unit),
       interval: 2,
@@ -111,7 +114,7 @@ const repeatRules: Grammar["repeatRules"] = [
   },
   {
     pattern: buildPattern(
-      `(?:每隔? ?(${NUMBER})? ?个?(天|晚|${WEEK}|月|年)|${AT_WORD_START}每日)${PERIOD_NOUN}`,
+      `(?:${AT_CLAUSE_START}|(?=每.(?:$|${DAY_PERIOD}|${NUMBER}点)))每(?:隔? ?(${NUMBER})? ?个?(天|晚|${WEEK}|月|年)|日)${PERIOD_NOUN}`,
     ),
     resolveValue: ([, count = "1", unit = "日"]) => ({
       kind: parseRepeatKind(unit),
@@ -119,7 +122,7 @@ const repeatRules: Grammar["repeatRules"] = [
     }),
   },
   {
-    pattern: buildPattern("每个?(季度|半年)"),
+    pattern: buildPattern(`${AT_CLAUSE_START}每个?(季度|半年)`),
     resolveValue: ([, unit]) => ({ kind: "monthly", interval: unit === "季度" ? 3 : 6 }),
   },
 ];
@@ -131,7 +134,7 @@ const dateRules: Grammar["dateRules"] = [
     ),
     resolveValue([, yearText = "", month, day], { now, today }) {
       const year = { 今: now.getFullYear(), 明: now.getFullYear() + 1 }[yearText] ?? yearText;
-      return parseDatePhrase(chrono, `${year && `${year}年`}${month}月${day}日`, today);
+      return parseDatePhrase(hans.casual, `${year && `${year}年`}${month}月${day}日`, today);
     },
   },
   {
@@ -167,11 +170,11 @@ const dateRules: Grammar["dateRules"] = [
     },
   },
   {
-    pattern: buildPattern(`${AT_WORD_START}[这本]个?${WEEK}(?:之内|内(?![容部]))?${PERIOD_NOUN}`),
+    pattern: buildPattern(`${AT_CLAUSE_START}[这本]个?${WEEK}(?:之内|内(?![容部]))?${PERIOD_NOUN}`),
     resolveValue: (_groups, { today }) => ({ date: getWeekEnd(today), isThisWeek: true }),
   },
   {
-    pattern: buildPattern(`${AT_WORD_START}下个?(${WEEK}|月)${PERIOD_NOUN}`),
+    pattern: buildPattern(`${AT_CLAUSE_START}下个?(${WEEK}|月)${PERIOD_NOUN}`),
     resolveValue: ([, unit], { today }) => ({
       date: unit === "月" ? addMonths(getMonthStart(today), 1) : getWeekdayInWeek(today, 1, 1),
     }),
@@ -198,7 +201,7 @@ const dateRules: Grammar["dateRules"] = [
   },
   {
     pattern: buildPattern(`${AT_WORD_START}(${NUMBER}|半) ?个?(小时|分钟)[之以]?后`),
-    resolveValue: ([, count, unit], { now }) => parseTimePhrase(chrono, `${count}${unit}后`, now),
+    resolveValue: ([, count, unit], { now }) => parseTimePhrase(hans.casual, `${count}${unit}后`, now),
   },
 ];
 
@@ -212,6 +215,16 @@ const timeRules: Grammar["timeRules"] = [
       const [hour, minute] = [parseNumber(hourText), parseMinute(minuteText)];
       return hour <= 24 && minute < 60 ? { hour: applyDayPeriod(hour, dayPeriod), minute } : null;
     },
+  },
+  {
+    pattern: buildPattern(
+      String.raw`(?<!\d)([01]?\d|2[0-3]):([0-5]\d)(?=[之以]?前)${DEADLINE_SUFFIX}`,
+    ),
+    resolveValue: ([, hour = "", minute]) => ({
+      hour: Number(hour),
+      minute: Number(minute),
+      isMeridiemUnknown: hour.length === 1,
+    }),
   },
   {
     // 点 is also a measure word: 一点糖, 三点建议.

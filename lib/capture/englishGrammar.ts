@@ -1,6 +1,7 @@
 import { casual as chrono } from "chrono-node/en";
 import type { RepeatKind } from "../../types/tasks";
 import { addMonths, getMonthStart, getNextWeekday, getWeekEnd } from "../dates/calendarDate";
+import { NEUTRAL_DATE, toLocalDateTime } from "../dates/localTime";
 import {
   buildMonthlyRepeat,
   findNextMonthDay,
@@ -12,28 +13,20 @@ import {
 import { RECOGNIZED_MASK } from "./phraseScanner";
 
 const WEEKDAY_PREFIXES = ["sun", "mon", "tue", "wed", "thu", "fri", "sat"];
-const NUMBER_WORDS = [
-  "one",
-  "two",
-  "three",
-  "four",
-  "five",
-  "six",
-  "seven",
-  "eight",
-  "nine",
-  "ten",
-];
+const NUMBER_WORDS = "one|two|three|four|five|six|seven|eight|nine|ten|eleven|twelve";
 
 /** Leaves out "sat", "sun" and "wed", which are also ordinary words. */
 const DISTINCT_WEEKDAY = "(?:sun|mon|tues|wednes|thurs|fri|satur)day|mon|tues?|thu(?:rs?)?|fri";
 const WEEKDAY = `${DISTINCT_WEEKDAY}|sat|sun|wed`;
 const MONTH = String.raw`(?:jan(?:uary)?|feb(?:ruary)?|mar(?:ch)?|apr(?:il)?|may|june?|july?|aug(?:ust)?|sep(?:t|tember)?|oct(?:ober)?|nov(?:ember)?|dec(?:ember)?)`;
-const COUNT = String.raw`\d{1,3}|${NUMBER_WORDS.join("|")}`;
+const COUNT = String.raw`\d{1,3}|${NUMBER_WORDS}`;
 const ORDINAL_SUFFIX = "(?:st|nd|rd|th)";
 const DAY = String.raw`\d{1,2}${ORDINAL_SUFFIX}?`;
 const NAMED_DATE = String.raw`(?:${MONTH}\.? ${DAY}|${DAY} (?:of )?${MONTH})(?:,? 20\d\d)?`;
-const PREPOSITION = "(?:due (?:on |by )?|starting (?:on |from )?|on |by )";
+/** In "Turn the heating on tomorrow", "on" belongs to the title. */
+const PREPOSITION =
+  "(?:(?:due (?:on |by )?|by |before )(?:EOD |end of day )?|starting (?:on |from )?|on (?!to|tmr|this|next|in ))";
+const CLOCK_HOUR = `1[0-2]|[1-9]|${NUMBER_WORDS}`;
 const DAY_PERIOD = "(?: (?:morning|afternoon|evening|night))?";
 const MERIDIEM_TIME = String.raw`\d{1,2}(?:[:.]\d\d)? ?(?:[ap]m|[ap]\.m\.)`;
 const BEFORE_TIME = String.raw`(?=,? (?:at \d|${MERIDIEM_TIME}|\d{1,2}[:-]\d|(?:at )?noon))`;
@@ -57,9 +50,9 @@ function parseWeekday(name: string): number {
   return WEEKDAY_PREFIXES.indexOf(name.slice(0, 3).toLowerCase());
 }
 
-function parseInterval(word = "one"): number {
+function parseCount(word = "one"): number {
   if (/^\d/.test(word)) return Number(word);
-  return /other/i.test(word) ? 2 : NUMBER_WORDS.indexOf(word.toLowerCase()) + 1;
+  return /other/i.test(word) ? 2 : NUMBER_WORDS.split("|").indexOf(word.toLowerCase()) + 1;
 }
 
 function parseRepeatKind(unit: string): RepeatKind {
@@ -90,11 +83,11 @@ const repeatRules: Grammar["repeatRules"] = [
   },
   {
     pattern: buildPattern(
-      `(?:(?:every|each) (other )?(${WEEKDAY})|on (${DISTINCT_WEEKDAY})(?<=day)s)${DAY_PERIOD}`,
+      `(?:(?:every|each) (other )?(${WEEKDAY})|(?:on )?(${DISTINCT_WEEKDAY})(?<=day)s(?:(?<=on [a-z]+)|${BEFORE_TIME}))${DAY_PERIOD}`,
     ),
     resolveValue: ([, interval, name, pluralName = ""]) => ({
       kind: "weekly",
-      interval: parseInterval(interval),
+      interval: parseCount(interval),
       weekday: parseWeekday(name ?? pluralName),
     }),
   },
@@ -106,7 +99,7 @@ const repeatRules: Grammar["repeatRules"] = [
     ),
     resolveValue([, count, noun, adverb = "", weekdayName, monthDay], { today }) {
       const kind = parseRepeatKind(noun ?? adverb);
-      const interval = parseInterval(count) * getUnitLength(noun ?? adverb);
+      const interval = parseCount(count) * getUnitLength(noun ?? adverb);
       if (monthDay)
         return kind === "monthly" ? buildMonthlyRepeat(today, Number(monthDay), interval) : null;
       if (!weekdayName) return { kind, interval };
@@ -116,6 +109,7 @@ const repeatRules: Grammar["repeatRules"] = [
 ];
 
 const dateRules: Grammar["dateRules"] = [
+  { pattern: buildPattern("yesterday|last night"), resolveValue: () => null },
   {
     pattern: buildPattern(
       `${PREPOSITION}(?:(?:${WEEKDAY}),? )?(?:the )?(${NAMED_DATE})|(?:(?:${WEEKDAY}),? )?(${NAMED_DATE})${BEFORE_BOUNDARY}`,
@@ -157,7 +151,7 @@ const dateRules: Grammar["dateRules"] = [
   },
   {
     pattern: buildPattern(
-      `(?:${PREPOSITION}(?:the )?)?((?:(?:the )?day after )?tomorrow|tmrw?|(?:this|next) weekend|end of (?:the )?month${BEFORE_BOUNDARY}|in (?:a|${COUNT}) (?:day|week|month|year)s?)${DAY_PERIOD}`,
+      `(?:${PREPOSITION}(?:the )?)?((?:(?:the )?day after )?tomorrow|tmrw?|(?:this|next) weekend|end of (?:the )?month${BEFORE_BOUNDARY}|in (?:a|${COUNT}) (?:day|week|month|year)s?${BEFORE_BOUNDARY})${DAY_PERIOD}`,
     ),
     resolveValue: ([, phrase = ""], { today }) => parseDatePhrase(chrono, phrase, today),
   },
@@ -190,7 +184,8 @@ const timeRules: Grammar["timeRules"] = [
     pattern: buildPattern(
       String.raw`(?:at |by |from |@ ?)?((?:(?:${MERIDIEM_TIME}|\d{1,2}(?::\d\d)?)[–-]|(?:${MERIDIEM_TIME}|(?<=from )\d{1,2}) (?:to|-) )?${MERIDIEM_TIME})`,
     ),
-    resolveValue: ([, phrase = ""], { now }) => parseTimePhrase(chrono, phrase, now)?.time ?? null,
+    resolveValue: ([, phrase = ""]) =>
+      parseTimePhrase(chrono, phrase, toLocalDateTime(NEUTRAL_DATE))?.time ?? null,
   },
   {
     pattern: buildPattern("(at |by )?(noon|midday|midnight)"),
@@ -215,9 +210,9 @@ const timeRules: Grammar["timeRules"] = [
   },
   {
     pattern: buildPattern(
-      `at (1[0-2]|[1-9])(?: o['’]?clock| in the (?:morning|afternoon|evening)|${BEFORE_END}|(?= with ))`,
+      `at (${CLOCK_HOUR})(?: o['’]?clock| in the (?:morning|afternoon|evening)|${BEFORE_END}|(?= with ))`,
     ),
-    resolveValue: ([, hour]) => ({ hour: Number(hour), minute: 0, isMeridiemUnknown: true }),
+    resolveValue: ([, hour]) => ({ hour: parseCount(hour), minute: 0, isMeridiemUnknown: true }),
   },
 ];
 

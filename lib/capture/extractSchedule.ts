@@ -86,7 +86,10 @@ export function extractSchedule(scanner: PhraseScanner, now: Date) {
   const text = scanner.getTitle();
   const phrases: string[] = [];
 
-  /** Two phrases of one kind are ambiguous, so both stay in the title. */
+  /**
+   * Two phrases of one kind are ambiguous, so both stay in the title. So does a phrase that
+   * continues an unused one, as the time does in "Book a table for Friday 7pm".
+   */
   function extractValue<Value>(
     getRules: (grammar: Grammar) => PhraseRule<Value>[],
     isValid: (value: Value) => boolean,
@@ -100,7 +103,7 @@ export function extractSchedule(scanner: PhraseScanner, now: Date) {
         ),
       ),
     ).filter(({ value }) => isValid(value));
-    if (!phrase || otherPhrases.length > 0) return undefined;
+    if (!phrase || otherPhrases.length > 0 || phrase.isAfterUnusedPhrase) return undefined;
     scanner.removePhrase(phrase);
     phrases.push(phrase.text);
     return phrase.value;

@@ -2,12 +2,15 @@
 export const RECOGNIZED_MASK = "\uE000";
 /** Replaces each character of text that must stay in the title. */
 const LITERAL_MASK = "\uE001";
+/** Replaces each character of a phrase that matched a pattern and is still in the title. */
+const UNUSED_MASK = "\uE002";
+const AFTER_UNUSED_PATTERN = new RegExp(String.raw`${UNUSED_MASK}[\s,]*$`);
 
 /** URLs, email addresses, task links, code and quoted text. */
 const LITERAL_PATTERN =
   /(?:https?:\/\/|www\.)\S+|[\w.+-]{1,64}@[\w-]+\.[\w.]+|\[\[.*?\]\]|`.*?`|".*?"|“.*?”|《.*?》|「.*?」/g;
 const GAP_PATTERN = new RegExp(
-  String.raw`[(（]${RECOGNIZED_MASK}[\s${RECOGNIZED_MASK}]*[)）]|[\s,，、]*${RECOGNIZED_MASK}[\s,，、:：${RECOGNIZED_MASK}]*(?:[.。]$)?`,
+  String.raw`\(${RECOGNIZED_MASK}[\s,${RECOGNIZED_MASK}]*\)|[\s,、]*${RECOGNIZED_MASK}[\s,、:${RECOGNIZED_MASK}]*(?:[.。]$)?`,
   "g",
 );
 
@@ -15,6 +18,8 @@ export interface Phrase<Value> {
   text: string;
   index: number;
   value: Value;
+  /** Whether it directly follows a match that stayed in the title. */
+  isAfterUnusedPhrase: boolean;
 }
 
 /** Finds phrases in `sourceText`, each character at most once, and returns the rest as the title. */
@@ -38,11 +43,14 @@ export function createPhraseScanner(sourceText: string, dismissedPhrases: readon
     const searchedText = maskedText;
     return Array.from(searchedText.matchAll(pattern)).flatMap((match) => {
       const { 0: text, index } = match;
-      maskRange(index, text.length, LITERAL_MASK);
-      if (dismissedPhrases.includes(text)) return [];
-      const followingText = searchedText.slice(index + text.length);
-      const value = resolveValue(match, searchedText.slice(0, index), followingText);
-      return value === null ? [] : [{ text, index, value }];
+      const isDismissed = dismissedPhrases.includes(text);
+      maskRange(index, text.length, isDismissed ? LITERAL_MASK : UNUSED_MASK);
+      if (isDismissed) return [];
+
+      const precedingText = maskedText.slice(0, index);
+      const value = resolveValue(match, precedingText, searchedText.slice(index + text.length));
+      const isAfterUnusedPhrase = AFTER_UNUSED_PATTERN.test(precedingText);
+      return value === null ? [] : [{ text, index, value, isAfterUnusedPhrase }];
     });
   }
 

@@ -1,0 +1,62 @@
+import { summarizeCapture } from "../../tests/support/capturePhrases";
+
+test.each([
+  ["Pay rent Friday 9am", "Pay rent", "2027-01-15 09:00"],
+  ["Call the bank today", "Call the bank", "2027-01-12"],
+  ["Tomorrow call mom", "call mom", "2027-01-13"],
+  ["Call the dentist tomorrow at 3pm", "Call the dentist", "2027-01-13 15:00"],
+  ["Take out the bins tonight at 8", "Take out the bins", "2027-01-12 20:00"],
+  ["Send the invoice by Monday", "Send the invoice", "2027-01-18"],
+  ["Review on Tuesday", "Review", "2027-01-12"],
+  ["Brunch next Sunday", "Brunch", "2027-01-24"],
+  ["Plan the sprint next week", "Plan the sprint", "2027-01-18"],
+  ["Clean the garage this week", "Clean the garage", "2027-01-17"],
+  ["Hike this weekend", "Hike", "2027-01-16"],
+  ["Follow up in 3 days", "Follow up", "2027-01-15"],
+  ["Check the oven in 30 min", "Check the oven", "2027-01-12 09:30"],
+  ["Renew passport March 3rd", "Renew passport", "2027-03-03"],
+  ["Party on the 5th of January", "Party", "2028-01-05"],
+  ["Launch 2027-02-01 14:30", "Launch", "2027-02-01 14:30"],
+  ["Taxes due 4/15", "Taxes", "2027-04-15"],
+  ["Pay the card on the 20th", "Pay the card", "2027-01-20"],
+  ["Close the books by end of month", "Close the books", "2027-01-31"],
+  ["Lunch at noon with Ana", "Lunch with Ana", "2027-01-12 12:00"],
+  ["Jog 7am", "Jog", "2027-01-13 07:00"],
+  ["Call Lee at 5", "Call Lee", "2027-01-12 17:00"],
+  ["Workshop Thursday 2-4pm", "Workshop", "2027-01-14 14:00"],
+  ["Gym every Wednesday", "Gym", "weekly day3"],
+  ["Vitamins every day at 8am", "Vitamins", "daily 08:00"],
+  ["Standup every weekday 9:30", "Standup", "weekdays 09:30"],
+  ["Payroll every 2 weeks on Friday", "Payroll", "weekly/2 day5"],
+  ["Bins every other Monday", "Bins", "weekly/2 day1"],
+  ["Water plants every 3 days starting tomorrow", "Water plants", "daily/3 from 2027-01-13"],
+  ["Rent on the 1st of every month", "Rent", "monthly from 2027-02-01"],
+  ["Invoice monthly on the 31st", "Invoice", "monthly from 2027-01-31"],
+  ["Mum's birthday every year on March 5", "Mum's birthday", "yearly from 2027-03-05"],
+  ["Draft slides #work/talks !high", "Draft slides", "#work/talks !high"],
+])("parses %s", (text, expectedTitle, expectedValues) => {
+  expect(summarizeCapture(text)).toEqual([expectedTitle, expectedValues]);
+});
+
+test.each([
+  "Book 3rd floor room",
+  "Buy sun cream",
+  "Run 5 km for 30 min",
+  "Write the weekly report",
+  "Type up Monday's notes",
+  "Sunday roast recipe",
+  "Compare deals for Black Friday",
+  "Read John 3:16",
+  "Add 3/4 cup of sugar",
+  "Look at 3 options",
+  "Fix bug #12",
+  "Learn C# basics",
+  "Read https://example.com/2027-02-01#today",
+  'Watch "Tomorrow Never Dies"',
+  "Gym every Monday and Wednesday",
+  "Party on Feb 30",
+  "Stretch every 200 days",
+  "Wow!high five",
+])("leaves %s unchanged", (text) => {
+  expect(summarizeCapture(text)).toEqual([text, ""]);
+});
