@@ -7,18 +7,18 @@ import Shapes from "lucide-react-native/icons/shapes";
 import Trash from "lucide-react-native/icons/trash";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { MIN_TOUCH_SIZE, SPACING } from "../../constants/design/tokens";
 import { useBulkActions } from "../../hooks/bulk/useBulkActions";
 import type { TaskSelection } from "../../hooks/bulk/useTaskSelection";
 import { CategorySheet, PrioritySheet } from "../shared/TaskOptionSheets";
-import { Card } from "../ui/Card";
 import { Icon } from "../ui/Icon";
 import { layout } from "../ui/layout";
 import { Text } from "../ui/Text";
 import { Touchable } from "../ui/Touchable";
 import { useAnnouncement } from "../ui/useAnnouncement";
 import { useBackButton } from "../ui/useBackButton";
+import { useDockedPanelStyle } from "../ui/useDockedPanelStyle";
 import { BulkTagSheet } from "./BulkTagSheet";
 import { RescheduleSheet } from "./RescheduleSheet";
 
@@ -43,6 +43,7 @@ function ActionButton({ icon, label, isDestructive, onPress }: ActionButtonProps
 /** Takes the one-line entry's position while tasks are selected. */
 export function BulkActionBar({ selection }: { selection: TaskSelection }) {
   const { t } = useTranslation();
+  const panelStyle = useDockedPanelStyle();
   const actions = useBulkActions(selection);
   const [sheetName, setSheetName] = useState<"date" | "priority" | "category" | "tag" | null>(null);
   const count = selection.selectedIds.size;
@@ -54,7 +55,7 @@ export function BulkActionBar({ selection }: { selection: TaskSelection }) {
   useAnnouncement(t("bulk.selectedCount", { count }));
 
   return (
-    <Card role="toolbar" isFloating isPadded={false} style={styles.bar}>
+    <View role="toolbar" style={[panelStyle, styles.bar]}>
       <ActionButton
         icon={CircleCheck}
         label={t("tasks.actions.complete")}
@@ -86,17 +87,11 @@ export function BulkActionBar({ selection }: { selection: TaskSelection }) {
       {sheetName === "priority" && <PrioritySheet onSelect={actions.setPriority} {...sheetProps} />}
       {sheetName === "category" && <CategorySheet onSelect={actions.setCategory} {...sheetProps} />}
       {sheetName === "tag" && <BulkTagSheet onSelect={actions.addTag} {...sheetProps} />}
-    </Card>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  bar: {
-    flexDirection: "row",
-    flexWrap: "wrap",
-    marginHorizontal: SPACING.xs,
-    marginTop: 2,
-    marginBottom: SPACING.sm,
-  },
-  action: { flexGrow: 1, minWidth: MIN_TOUCH_SIZE, minHeight: 54, gap: 2 },
+  bar: { flexDirection: "row", flexWrap: "wrap" },
+  action: { flexGrow: 1, minWidth: MIN_TOUCH_SIZE, minHeight: 58, gap: SPACING.xs },
 });

@@ -17,6 +17,7 @@ import { FieldError } from "../ui/FieldError";
 import { IconButton } from "../ui/IconButton";
 import { Input } from "../ui/Input";
 import { layout } from "../ui/layout";
+import { useDockedPanelStyle } from "../ui/useDockedPanelStyle";
 import { CaptureChips } from "./CaptureChips";
 import { CaptureSheet, type CaptureSheetName } from "./CaptureSheet";
 import { KeyboardDock } from "./KeyboardDock";
@@ -34,6 +35,7 @@ interface CaptureBarProps {
 export function CaptureBar({ defaults, attachPhoto, isHidden }: CaptureBarProps) {
   const { t } = useTranslation();
   const styles = useStyles();
+  const panelStyle = useDockedPanelStyle();
   const inputRef = useRef<TextInput>(null);
   const entry = useCaptureEntry(inputRef, defaults);
   const { hasKeyboard, focusProps } = useKeyboardFocus(inputRef);
@@ -59,7 +61,7 @@ export function CaptureBar({ defaults, attachPhoto, isHidden }: CaptureBarProps)
   return (
     <KeyboardDock
       isRaised={hasKeyboard}
-      style={[isExpanded ? styles.panel : styles.bar, isHidden && styles.hidden]}
+      style={[isExpanded ? panelStyle : styles.bar, isHidden && styles.hidden]}
     >
       <View style={layout.row}>
         <View style={[styles.field, isExpanded ? styles.expandedField : styles.framedField]}>
@@ -146,13 +148,6 @@ export function CaptureBar({ defaults, attachPhoto, isHidden }: CaptureBarProps)
 const useStyles = createStyleHook((colors) => ({
   hidden: { display: "none" },
   bar: { paddingHorizontal: SCREEN_MARGIN, paddingTop: SPACING.sm, paddingBottom: 10 },
-  panel: {
-    paddingVertical: SPACING.xs,
-    borderTopLeftRadius: RADIUS.sheet,
-    borderTopRightRadius: RADIUS.sheet,
-    backgroundColor: colors.card,
-    boxShadow: `0 -1px 0 ${colors.border}, 0 -6px 16px ${colors.shadow}`,
-  },
   field: { flex: 1, flexDirection: "row", alignItems: "center" },
   expandedField: { paddingLeft: SCREEN_MARGIN, paddingRight: SPACING.md },
   framedField: {

@@ -1,5 +1,6 @@
 import Calendar from "lucide-react-native/icons/calendar";
 import Hash from "lucide-react-native/icons/hash";
+import Repeat from "lucide-react-native/icons/repeat";
 import { memo } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
@@ -10,6 +11,7 @@ import { useCaptureParser } from "../../hooks/capture/useCaptureParser";
 import type { LineReview, ReviewedLine } from "../../hooks/capture/useLineReview";
 import type { ParsedCapture } from "../../lib/capture/parseCaptureText";
 import { describeSchedule } from "../../lib/tasks/describeSchedule";
+import { isRepeatKind } from "../../lib/tasks/schedule";
 import { countCharacters } from "../../lib/text";
 import { Badge } from "../ui/Badge";
 import { Checkbox } from "../ui/Checkbox";
@@ -34,7 +36,11 @@ function LineDetails({ parsed }: { parsed: ParsedCapture }) {
   return (
     <View style={[layout.badgeGroup, styles.details]}>
       {scheduleKind && (
-        <Badge tone="accent" icon={Calendar} label={describeSchedule(parsed, t, dates)} />
+        <Badge
+          tone="accent"
+          icon={isRepeatKind(scheduleKind) ? Repeat : Calendar}
+          label={describeSchedule(parsed, t, dates)}
+        />
       )}
       {priority && <Badge dotColor={priority} label={t(`tasks.priorities.${priority}`)} />}
       {tags.map((path) => (

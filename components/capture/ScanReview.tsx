@@ -1,14 +1,15 @@
 import Paperclip from "lucide-react-native/icons/paperclip";
+import ScanText from "lucide-react-native/icons/scan-text";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { KeyboardStickyView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { SPACING } from "../../constants/design/tokens";
 import type { TextScan } from "../../hooks/capture/useTextScan";
+import { Banner } from "../ui/Banner";
 import { ListCard } from "../ui/Card";
 import { ScreenFooter, ScreenScrollView } from "../ui/Screen";
 import { SwitchRow } from "../ui/SwitchRow";
-import { Text } from "../ui/Text";
 import { LineButtons, type LineHandlers } from "./LineButtons";
 import { LineList } from "./LineList";
 
@@ -31,7 +32,7 @@ export function ScanReview({ scan, canAttachPhoto, onClose, ...handlers }: ScanR
   return (
     <>
       <ScreenScrollView>
-        <Text color="secondary">{t("capture.lines.hint")}</Text>
+        <Banner icon={ScanText} message={t("capture.lines.hint")} />
         {canAttachPhoto && (
           <ListCard>
             <SwitchRow

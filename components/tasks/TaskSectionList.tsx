@@ -59,7 +59,7 @@ export function TaskSectionList({
         : undefined;
     }
     if (isCollapsed) return undefined;
-    const isSectionSelected = tasks.every((task) => selectedIds.has(task.id));
+    const isSectionSelected = tasks.length > 0 && tasks.every((task) => selectedIds.has(task.id));
     return {
       label: t(isSectionSelected ? "bulk.deselectAll" : "bulk.selectAll"),
       onPress: () => selection.setSectionSelected(id, !isSectionSelected),

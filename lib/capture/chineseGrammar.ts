@@ -1,4 +1,4 @@
-import { hans } from "chrono-node/zh";
+import { casual as chrono } from "chrono-node/zh/hans";
 import type { RepeatKind } from "../../types/tasks";
 import {
   addDays,
@@ -36,7 +36,7 @@ const PERIOD_NOUN =
 
 const TITLE_PREFIX_PATTERN = /(?:[第每从至给找和跟与]|(?:改|推迟|延期|挪|提前)到|关于)$/;
 const TITLE_SUFFIX_PATTERN = new RegExp(
-  `^(?:${DAY_PERIOD}?(?:${NUMBER}[点:]${MINUTES}?)?的|[到至和或、,~-]${WEEK}${WEEKDAY}|、?[二三四五六]{1,4}(?![点个十]))`,
+  `^(?:${DAY_PERIOD}?(?:${NUMBER}[点:]${MINUTES}?)?的|[到至和或、,~-]${WEEK}${WEEKDAY})`,
 );
 
 /** Includes a leading 在 or 于, unless it ends another word. */
@@ -90,6 +90,11 @@ const repeatRules: Grammar["repeatRules"] = [
     resolveValue: () => ({ kind: "weekdays" }),
   },
   {
+    // A task repeats on one weekday, so 每周一三五 stays in the title.
+    pattern: buildPattern(`每?${WEEK}[一二三四五六](?:、?[二三四五六日])+(?![点个十])`),
+    resolveValue: () => null,
+  },
+  {
     pattern: buildPattern(`(?:每|${AT_WORD_START})隔一?(天|${WEEK})(?:的?${WEEK}?(${WEEKDAY}))?`),
     resolveValue: ([, unit = "", name]) => ({
       kind: parseRepeatKind(unit),
@@ -128,13 +133,14 @@ const repeatRules: Grammar["repeatRules"] = [
 ];
 
 const dateRules: Grammar["dateRules"] = [
+  { pattern: buildPattern(`昨[天晚]|上个?${WEEK}${WEEKDAY}`), resolveValue: () => null },
   {
     pattern: buildPattern(
       String.raw`(?<!${NUMERAL}|年)(?:(20\d\d|今|明) ?年 ?)?(${NUMBER}) ?月 ?(${NUMBER}) ?[日号](?: ?${WEEK}${WEEKDAY})?${DEADLINE_SUFFIX}`,
     ),
     resolveValue([, yearText = "", month, day], { now, today }) {
       const year = { 今: now.getFullYear(), 明: now.getFullYear() + 1 }[yearText] ?? yearText;
-      return parseDatePhrase(hans.casual, `${year && `${year}年`}${month}月${day}日`, today);
+      return parseDatePhrase(chrono, `${year && `${year}年`}${month}月${day}日`, today);
     },
   },
   {
@@ -160,7 +166,9 @@ const dateRules: Grammar["dateRules"] = [
   },
   {
     pattern: buildPattern(
-      `(?:(下下|(?<!一)下|这|本)个?|(?<!${NUMERAL}|[上个]))${WEEK}(${WEEKDAY}|末${PERIOD_NOUN})${DEADLINE_SUFFIX}`,
+      `(?:(下下|(?<!一)下|这|本)个?|(?<!${NUMERAL}|[上个]))${WEEK}(${WEEKDAY}|末${PERIOD_NOUN})${DEADLINE_SUFFIX}` +
+        // Inside a clause, a weekday describes the next noun: 优化周五发布流程.
+        `(?:(?<=前|${AT_CLAUSE_START}[在于下这本个]{0,4}${WEEK}.)|(?![\u4E00-\u9FFF])|(?=${DAY_PERIOD}|${NUMBER}点))`,
     ),
     resolveValue([, prefix, name = ""], { today }) {
       const weekday = parseWeekday(name);
@@ -201,7 +209,7 @@ const dateRules: Grammar["dateRules"] = [
   },
   {
     pattern: buildPattern(`${AT_WORD_START}(${NUMBER}|半) ?个?(小时|分钟)[之以]?后`),
-    resolveValue: ([, count, unit], { now }) => parseTimePhrase(hans.casual, `${count}${unit}后`, now),
+    resolveValue: ([, count, unit], { now }) => parseTimePhrase(chrono, `${count}${unit}后`, now),
   },
 ];
 
@@ -229,7 +237,7 @@ const timeRules: Grammar["timeRules"] = [
   {
     // 点 is also a measure word: 一点糖, 三点建议.
     pattern: buildPattern(
-      `(?:${AT_WORD_START}(?!一点)|(?<!${NUMERAL})(?=${NUMBER}点[半钟]))(${NUMBER}) ?点(?!建议|意见|要求|想法|问题|体会|心得|感想|原因|说明|注意|一线|水)${MINUTES}?${DEADLINE_SUFFIX}`,
+      `(?:${AT_WORD_START}(?!一点)|(?<!${NUMERAL})(?=${NUMBER}点[半钟]))(${NUMBER}) ?点(?!建议|意见|要求|想法|问题|体会|心得|感想|原因|说明|注意|一线|水|之?间)${MINUTES}?${DEADLINE_SUFFIX}`,
     ),
     resolveValue([, hourText = "", minuteText]) {
       const [hour, minute] = [parseNumber(hourText), parseMinute(minuteText)];

@@ -10,7 +10,6 @@ import {
   parseTimePhrase,
   type Grammar,
 } from "./grammar";
-import { RECOGNIZED_MASK } from "./phraseScanner";
 
 const WEEKDAY_PREFIXES = ["sun", "mon", "tue", "wed", "thu", "fri", "sat"];
 const NUMBER_WORDS = "one|two|three|four|five|six|seven|eight|nine|ten|eleven|twelve";
@@ -30,9 +29,10 @@ const CLOCK_HOUR = `1[0-2]|[1-9]|${NUMBER_WORDS}`;
 const DAY_PERIOD = "(?: (?:morning|afternoon|evening|night))?";
 const MERIDIEM_TIME = String.raw`\d{1,2}(?:[:.]\d\d)? ?(?:[ap]m|[ap]\.m\.)`;
 const BEFORE_TIME = String.raw`(?=,? (?:at \d|${MERIDIEM_TIME}|\d{1,2}[:-]\d|(?:at )?noon))`;
-const BEFORE_END = String.raw`(?=\s*(?:$|[,.;:!?)${RECOGNIZED_MASK}\u4E00-\u9FFF]))`;
+/** Punctuation, Chinese text and an already recognized phrase also end the English words. */
+const BEFORE_END = String.raw`(?=\s*(?:$|[^\w\s]))`;
 /** No noun follows that the phrase could describe, as one does in "Sunday roast". */
-const BEFORE_BOUNDARY = String.raw`(?:${BEFORE_END}|${BEFORE_TIME}|(?= (?:at|on|in|with|about|for|from|to|before|after|starting)\b))`;
+const BEFORE_BOUNDARY = String.raw`(?:${BEFORE_END}|${BEFORE_TIME}|(?= (?:at|on|in|with|about|for|from|to|before|after|starting|by|until|via|re|and|if|when|please)\b))`;
 
 const TITLE_PREFIX_PATTERN =
   /\b(?:the|an?|my|our|your|their|last|past|for|of|about|from|since|until|till|to|through|and|or|every|first|second|third|fourth|black|good|cyber|easter|usa) $/i;
@@ -40,6 +40,8 @@ const TITLE_SUFFIX_PATTERN = new RegExp(
   String.raw`^(?:['’]s|\s*(?:[,&/–-]|and|or|to|through)\s*(?:${WEEKDAY}))\b`,
   "i",
 );
+
+const BOUNDARY_PATTERN = new RegExp(`^${BEFORE_BOUNDARY}`, "i");
 
 /** Matches whole words that are not part of a path, a file name or a longer number. */
 function buildPattern(source: string): RegExp {
@@ -151,7 +153,7 @@ const dateRules: Grammar["dateRules"] = [
   },
   {
     pattern: buildPattern(
-      `(?:${PREPOSITION}(?:the )?)?((?:(?:the )?day after )?tomorrow|tmrw?|(?:this|next) weekend|end of (?:the )?month${BEFORE_BOUNDARY}|in (?:a|${COUNT}) (?:day|week|month|year)s?${BEFORE_BOUNDARY})${DAY_PERIOD}`,
+      `(?:${PREPOSITION}(?:the )?)?((?:(?:the )?day after )?tomorrow|tmrw?|(?:this|next) weekend|end of (?:the )?month${BEFORE_BOUNDARY}|in (?:a|${COUNT}) (?:day|week|month|year)s?(?! before| after)${BEFORE_BOUNDARY})${DAY_PERIOD}`,
     ),
     resolveValue: ([, phrase = ""], { today }) => parseDatePhrase(chrono, phrase, today),
   },
@@ -220,6 +222,13 @@ export const ENGLISH_GRAMMAR: Grammar = {
   repeatRules,
   dateRules,
   timeRules,
-  isTitleContext: (precedingText, followingText) =>
-    TITLE_PREFIX_PATTERN.test(precedingText) || TITLE_SUFFIX_PATTERN.test(followingText),
+  isTitleContext(precedingText, followingText) {
+    // Between two title words, a phrase describes the second: "Plan next week menu".
+    const isInsideTitle = /\w/.test(precedingText) && !BOUNDARY_PATTERN.test(followingText);
+    return (
+      isInsideTitle ||
+      TITLE_PREFIX_PATTERN.test(precedingText) ||
+      TITLE_SUFFIX_PATTERN.test(followingText)
+    );
+  },
 };

@@ -2,6 +2,7 @@ import fc from "fast-check";
 import { getReferenceTime, summarizeCapture } from "../../tests/support/capturePhrases";
 import { setTimeZone } from "../../tests/support/timeZone";
 import { taskInputSchema } from "../tasks/taskInput";
+import { buildCaptureFields } from "./captureFields";
 import { parseCaptureText } from "./parseCaptureText";
 
 test("returns null for what the text does not say", () => {
@@ -91,7 +92,8 @@ test("returns valid fields for any sequence of schedule words", () => {
     );
   fc.assert(
     fc.property(fc.array(fc.constantFrom(...words), { maxLength: 8 }), (parts) => {
-      const { title: _title, ...fields } = parseCaptureText(parts.join(""), getReferenceTime());
+      const parsed = parseCaptureText(parts.join(""), getReferenceTime());
+      const fields = { ...buildCaptureFields(parsed, {}), title: "Title" };
       expect(taskInputSchema.partial().safeParse(fields).error).toBeUndefined();
     }),
     { seed: 1, numRuns: 2000 },

@@ -62,8 +62,10 @@ export function createPhraseScanner(sourceText: string, dismissedPhrases: readon
     let title = "";
     let offset = 0;
     for (const { 0: gap, index } of maskedText.matchAll(GAP_PATTERN)) {
-      title += sourceText.slice(offset, index) + (/[\s,]/.test(gap) ? " " : "");
+      title += sourceText.slice(offset, index);
       offset = index + gap.length;
+      const isBeforePunctuation = /^[.!?;)]+(?:\s|$)/.test(maskedText.slice(offset));
+      if (/[\s,]/.test(gap) && !isBeforePunctuation) title += " ";
     }
     return (title + sourceText.slice(offset)).replace(/\s+/g, " ").trim();
   }

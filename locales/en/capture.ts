@@ -58,7 +58,7 @@ export const capture = {
     attachPhoto: "Attach the photo",
     denied: {
       title: "Camera access is off",
-      message: "Allow Daylace to use the camera in Settings, or choose a photo you already have.",
+      message: "Allow Daylace to use the camera in Settings, or choose a photo.",
     },
     unavailable: {
       title: "The camera didn’t start",

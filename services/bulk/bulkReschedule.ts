@@ -1,11 +1,11 @@
-import { sql } from "kysely";
+import { groupBy } from "../../lib/collections";
 import { addDays, countDaysBetween } from "../../lib/dates/calendarDate";
 import type { CalendarDate } from "../../types/dates";
 import type { Schedule } from "../../types/tasks";
-import { getCurrentInstant, type ServiceContext } from "../context";
+import type { ServiceContext } from "../context";
 import { toSqlList } from "../database/statements";
 import { runUndoableAction } from "../database/undo";
-import { selectActiveTasks } from "../tasks/taskRows";
+import { selectActiveTasks, updateTaskRows } from "../tasks/taskRows";
 
 type TaskDates = Pick<Schedule, "startDate" | "dueDate">;
 
@@ -39,15 +39,17 @@ export async function computeBulkDateChanges(
   }));
 }
 
+/** Writes once for each distinct pair of dates, however many tasks share it. */
 export function applyBulkDateChanges(context: ServiceContext, changes: readonly BulkDateChange[]) {
-  const rows = changes.map(({ taskId, startDate, dueDate }) => [taskId, startDate, dueDate]);
   return runUndoableAction(context, async (context) => {
-    await sql`update tasks set startDate = change.value ->> 1, dueDate = change.value ->> 2,
-        scheduleKind = iif(change.value ->> 2 is null, null, 'date'),
-        dueTime = iif(change.value ->> 2 is null, null, dueTime),
-        updatedAt = ${getCurrentInstant(context)}
-      from json_each(${JSON.stringify(rows)}) as change
-      where tasks.accountId = ${context.accountId} and tasks.id = change.value ->> 0
-    `.execute(context.database);
+    for (const [dueDate, dueDateChanges] of groupBy(changes, (change) => change.dueDate)) {
+      const schedule: Partial<Schedule> = dueDate
+        ? { scheduleKind: "date" }
+        : { scheduleKind: null, dueTime: null };
+      for (const [startDate, group] of groupBy(dueDateChanges, (change) => change.startDate)) {
+        const taskIds = group.map((change) => change.taskId);
+        await updateTaskRows(context, taskIds, { ...schedule, startDate, dueDate });
+      }
+    }
   });
 }

@@ -72,15 +72,21 @@ test("voice and camera", async ({ page, t, localize, openApp, captureState }) =>
 test("bulk edit", async ({ page, t, localize, openApp, captureState }) => {
   await openApp();
   await longPressRow(page, localize("Send Q4", "提交第四季度"));
-  await getControl(page, "button", t("bulk.selectAll")).nth(1).tap();
+  for (const selectedCount of [3, 5]) {
+    await getControl(page, "button", t("bulk.selectAll")).first().tap();
+    await getControl(page, "heading", t("bulk.selectedCount", { count: selectedCount })).waitFor();
+  }
   await captureState("bulk-selection");
+  await tapButton(page, t("tasks.actions.complete"));
+  await captureState("bulk-complete");
+  await tapButton(page, t("common.undo"));
+
+  await longPressRow(page, localize("Send Q4", "提交第四季度"));
   await tapButton(page, t("bulk.tag.action"));
   await page.getByRole("dialog").getByRole("searchbox").fill(localize("re", "报"));
   await captureState("bulk-tag");
-  await getControl(page, "button", t("common.close")).tap({ position: { x: 10, y: 10 } });
-  await tapButton(page, t("bulk.date"));
+  await tapButton(page, t("bulk.tag.create", { path: localize("re", "报") }));
+  await tapButton(page, t("common.undo"));
+  await tapButton(page, t("bulk.reschedule"));
   await captureState("bulk-reschedule");
-  await getControl(page, "button", t("common.close")).tap({ position: { x: 10, y: 10 } });
-  await tapButton(page, t("tasks.actions.complete"));
-  await captureState("bulk-complete");
 });
