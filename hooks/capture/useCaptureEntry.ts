@@ -101,7 +101,7 @@ export function useCaptureEntry(
     clearDraft,
     saveTask,
     openEditor: () => takeFields(openFilledEditor),
-    setText: (text: string) => updateDraft({ text }),
+    setText: (text: string) => updateDraft(text === "" ? { text, dismissedPhrases: [] } : { text }),
     appendText: (text: string) =>
       replaceDraft({ ...draft, text: joinTranscripts(draft.text, text) }),
     pickFields: (fields: CaptureDefaults) =>
