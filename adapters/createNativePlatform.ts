@@ -6,6 +6,7 @@ import { fileExchangeAdapter } from "./fileExchange";
 import { createFileSystemAdapter } from "./fileSystem";
 import { createNotificationAdapter } from "./notifications";
 import { speechAdapter } from "./speech";
+import { secureStoreAdapter } from "./secureStore";
 import { sqliteAdapter } from "./sqlite";
 import { systemAdapter } from "./system";
 import { SystemTimePicker } from "./SystemTimePicker";
@@ -17,6 +18,7 @@ export function createNativePlatform(): AppPlatform {
       sqlite: sqliteAdapter,
       clock: { getNow: () => new Date() },
       crypto: cryptoAdapter,
+      secureStore: secureStoreAdapter,
       system: systemAdapter,
       fileSystem: createFileSystemAdapter(),
       fileExchange: fileExchangeAdapter,

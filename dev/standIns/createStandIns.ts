@@ -4,6 +4,7 @@ import { createFakeClock } from "./clock";
 import { webCrypto } from "./crypto";
 import { createFailureSwitch } from "./failures";
 import { createFakeNotifications } from "./notifications";
+import { createFakeSecureStore } from "./secureStore";
 import { createFakeSpeech } from "./speech";
 
 /** The adapters that differ between the browser and Node. */
@@ -21,6 +22,7 @@ export function createStandIns<Host extends HostAdapters>(host: Host, clockOptio
     ...host,
     clock,
     crypto: webCrypto,
+    secureStore: createFakeSecureStore(host.fileSystem),
     notifications: createFakeNotifications(clock),
     speech: createFakeSpeech(),
     camera: createFakeCamera(),

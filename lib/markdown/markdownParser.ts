@@ -1,6 +1,4 @@
-import MarkdownIt from "markdown-it";
-import type StateCore from "markdown-it/lib/rules_core/state_core";
-import type StateInline from "markdown-it/lib/rules_inline/state_inline";
+import MarkdownIt, { type StateCore, type StateInline } from "markdown-it";
 import { matchNoteToken } from "./tokenSyntax";
 
 /** The characters at which markdown-it's own inline rules start, and the full-width triggers. */

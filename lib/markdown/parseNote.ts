@@ -1,4 +1,4 @@
-import type Token from "markdown-it/lib/token";
+import type { Token } from "markdown-it";
 import { createMarkdownParser } from "./markdownParser";
 import type { NoteToken } from "./tokenSyntax";
 

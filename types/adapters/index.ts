@@ -32,6 +32,13 @@ export interface CryptoAdapter {
   deriveKey(secret: string, salt: string, iterationCount: number): Promise<Uint8Array>;
 }
 
+/** The Keychain or the Keystore. A key consists of ASCII letters, digits and `._-`. */
+export interface SecureStoreAdapter {
+  getSecret(key: string): Promise<string | null>;
+  setSecret(key: string, value: string): Promise<void>;
+  deleteSecret(key: string): Promise<void>;
+}
+
 export interface SystemAdapter {
   /** Applies the scheme to native views such as the keyboard and pickers. */
   setColorScheme(scheme: "system" | "light" | "dark"): void;
@@ -55,6 +62,7 @@ export interface Adapters {
   sqlite: SqliteAdapter;
   clock: ClockAdapter;
   crypto: CryptoAdapter;
+  secureStore: SecureStoreAdapter;
   system: SystemAdapter;
   fileSystem: FileSystemAdapter;
   fileExchange: FileExchangeAdapter;
