@@ -11,6 +11,8 @@ import { StyleSheet, View } from "react-native";
 import { MIN_TOUCH_SIZE, SPACING } from "../../constants/design/tokens";
 import { useBulkActions } from "../../hooks/bulk/useBulkActions";
 import type { TaskSelection } from "../../hooks/bulk/useTaskSelection";
+import { RescheduleSheet } from "../shared/RescheduleSheet";
+import { TagPickerSheet } from "../shared/TagPickerSheet";
 import { CategorySheet, PrioritySheet } from "../shared/TaskOptionSheets";
 import { Icon } from "../ui/Icon";
 import { layout } from "../ui/layout";
@@ -19,8 +21,7 @@ import { Touchable } from "../ui/Touchable";
 import { useAnnouncement } from "../ui/useAnnouncement";
 import { useBackButton } from "../ui/useBackButton";
 import { useDockedPanelStyle } from "../ui/useDockedPanelStyle";
-import { BulkTagSheet } from "./BulkTagSheet";
-import { RescheduleSheet } from "./RescheduleSheet";
+import { DueDateSheet } from "./DueDateSheet";
 
 interface ActionButtonProps {
   icon: LucideIcon;
@@ -54,6 +55,11 @@ export function BulkActionBar({ selection }: { selection: TaskSelection }) {
   useBackButton(selection.clearSelection);
   useAnnouncement(t("bulk.selectedCount", { count }));
 
+  function addTag(path: string) {
+    setSheetName(null);
+    return actions.addTag(path);
+  }
+
   return (
     <View role="toolbar" style={[panelStyle, styles.bar]}>
       <ActionButton
@@ -83,10 +89,19 @@ export function BulkActionBar({ selection }: { selection: TaskSelection }) {
         label={t("common.delete")}
         onPress={actions.deleteSelection}
       />
-      {sheetName === "date" && <RescheduleSheet onSelect={actions.setDueDate} {...sheetProps} />}
+      {sheetName === "date" && <DueDateSheet onSelect={actions.setDueDate} {...sheetProps} />}
       {sheetName === "priority" && <PrioritySheet onSelect={actions.setPriority} {...sheetProps} />}
       {sheetName === "category" && <CategorySheet onSelect={actions.setCategory} {...sheetProps} />}
-      {sheetName === "tag" && <BulkTagSheet onSelect={actions.addTag} {...sheetProps} />}
+      {sheetName === "tag" && (
+        <TagPickerSheet
+          title={t("bulk.tag.title")}
+          selectedPaths={[]}
+          canCreate
+          onToggleTag={addTag}
+          {...sheetProps}
+        />
+      )}
+      {actions.reschedulePrompt && <RescheduleSheet {...actions.reschedulePrompt} />}
     </View>
   );
 }

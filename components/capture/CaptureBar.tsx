@@ -10,7 +10,6 @@ import { MIN_TOUCH_SIZE, RADIUS, SCREEN_MARGIN, SPACING } from "../../constants/
 import { createStyleHook } from "../../contexts/ThemeContext";
 import { useCaptureEntry } from "../../hooks/capture/useCaptureEntry";
 import { useKeyboardFocus } from "../../hooks/capture/useKeyboardFocus";
-import type { AttachPhoto } from "../../hooks/capture/useLineActions";
 import { openNewTaskEditor } from "../../hooks/navigation";
 import type { CaptureDefaults } from "../../lib/capture/captureFields";
 import { FieldError } from "../ui/FieldError";
@@ -25,14 +24,12 @@ import { RoundButton } from "./RoundButton";
 
 interface CaptureBarProps {
   defaults: CaptureDefaults;
-  /** If given, a scanned photo can be attached to the tasks that it creates. */
-  attachPhoto?: AttachPhoto;
   /** A hidden bar keeps its text. */
   isHidden: boolean;
 }
 
 /** The one-line entry above the tab bar. */
-export function CaptureBar({ defaults, attachPhoto, isHidden }: CaptureBarProps) {
+export function CaptureBar({ defaults, isHidden }: CaptureBarProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const panelStyle = useDockedPanelStyle();
@@ -136,7 +133,6 @@ export function CaptureBar({ defaults, attachPhoto, isHidden }: CaptureBarProps)
         <CaptureSheet
           name={sheetName}
           entry={entry}
-          attachPhoto={attachPhoto}
           onClose={() => setSheetName(null)}
           onFocusInput={() => inputRef.current?.focus()}
         />

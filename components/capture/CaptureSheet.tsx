@@ -1,5 +1,5 @@
 import type { CaptureEntry } from "../../hooks/capture/useCaptureEntry";
-import { useLineActions, type AttachPhoto } from "../../hooks/capture/useLineActions";
+import { useLineActions } from "../../hooks/capture/useLineActions";
 import { pickSchedule } from "../../lib/tasks/schedule";
 import { DEFAULT_TASK_INPUT } from "../../lib/tasks/taskInput";
 import { ScheduleSheet } from "../shared/ScheduleSheet";
@@ -13,20 +13,13 @@ export type CaptureSheetName = "schedule" | "priority" | "category" | "lines" | 
 interface CaptureSheetProps {
   name: CaptureSheetName;
   entry: CaptureEntry;
-  attachPhoto?: AttachPhoto;
   onClose: () => void;
   onFocusInput: () => void;
 }
 
 /** The sheet or overlay that the one-line entry has opened. */
-export function CaptureSheet({
-  name,
-  entry,
-  attachPhoto,
-  onClose,
-  onFocusInput,
-}: CaptureSheetProps) {
-  const { fillTask, createTasks } = useLineActions(entry.defaults, attachPhoto);
+export function CaptureSheet({ name, entry, onClose, onFocusInput }: CaptureSheetProps) {
+  const { fillTask, createTasks } = useLineActions(entry.defaults);
   const lineProps = { onFillTask: fillTask, onCreateTasks: createTasks, onClose };
   const input = { ...DEFAULT_TASK_INPUT, ...entry.defaults };
 
@@ -65,6 +58,6 @@ export function CaptureSheet({
     case "voice":
       return <VoiceSheet onText={entry.appendText} onClose={onClose} />;
     case "camera":
-      return <CameraOverlay canAttachPhoto={attachPhoto !== undefined} {...lineProps} />;
+      return <CameraOverlay {...lineProps} />;
   }
 }

@@ -15,12 +15,10 @@ import { LineList } from "./LineList";
 
 export interface ScanReviewProps extends LineHandlers {
   scan: TextScan;
-  /** Offers "Attach the photo", which adds `photo` to the handlers' argument. */
-  canAttachPhoto: boolean;
   onClose: () => void;
 }
 
-export function ScanReview({ scan, canAttachPhoto, onClose, ...handlers }: ScanReviewProps) {
+export function ScanReview({ scan, onClose, ...handlers }: ScanReviewProps) {
   const { t } = useTranslation();
   const { bottom } = useSafeAreaInsets();
   const [shouldAttachPhoto, setShouldAttachPhoto] = useState(false);
@@ -33,16 +31,15 @@ export function ScanReview({ scan, canAttachPhoto, onClose, ...handlers }: ScanR
     <>
       <ScreenScrollView>
         <Banner icon={ScanText} message={t("capture.lines.hint")} />
-        {canAttachPhoto && (
-          <ListCard>
-            <SwitchRow
-              icon={Paperclip}
-              title={t("capture.camera.attachPhoto")}
-              isOn={shouldAttachPhoto}
-              onChange={setShouldAttachPhoto}
-            />
-          </ListCard>
-        )}
+
+        <ListCard>
+          <SwitchRow
+            icon={Paperclip}
+            title={t("capture.camera.attachPhoto")}
+            isOn={shouldAttachPhoto}
+            onChange={setShouldAttachPhoto}
+          />
+        </ListCard>
         <LineList review={scan.review} />
       </ScreenScrollView>
       <KeyboardStickyView offset={{ opened: Math.max(0, bottom - SPACING.md) }}>

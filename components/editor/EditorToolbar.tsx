@@ -16,6 +16,7 @@ import { createStyleHook } from "../../contexts/ThemeContext";
 import { useAttachmentFiles, type PickMethod } from "../../hooks/editor/useAttachmentFiles";
 import type { BodyEditor } from "../../hooks/editor/useBodyEditor";
 import { TRIGGER_KINDS } from "../../lib/editor/triggers";
+import { EditorCaptureButtons } from "../capture/EditorCaptureButtons";
 import { IconButton } from "../ui/IconButton";
 import { layout } from "../ui/layout";
 import { MenuSheet } from "../ui/MenuSheet";
@@ -108,6 +109,7 @@ export function EditorToolbar({
             />
           ))}
           <AttachButton onPick={bodyEditor.attachFile} />
+          <EditorCaptureButtons bodyEditor={bodyEditor} />
           <IconButton
             variant="plain"
             icon={isFullScreen ? Minimize : Maximize}

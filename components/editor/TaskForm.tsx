@@ -11,6 +11,7 @@ import { useBodyEditor } from "../../hooks/editor/useBodyEditor";
 import { useTaskEditor } from "../../hooks/editor/useTaskEditor";
 import { getFieldErrorMessage } from "../../hooks/formErrors";
 import type { EditorState } from "../../services/editor/drafts";
+import { RescheduleSheet } from "../shared/RescheduleSheet";
 import { Banner } from "../ui/Banner";
 import { Button } from "../ui/Button";
 import { Divider } from "../ui/Card";
@@ -36,7 +37,8 @@ interface TaskFormProps {
 export function TaskForm({ editorState, onReload }: TaskFormProps) {
   const { t } = useTranslation();
   const { bottom } = useSafeAreaInsets();
-  const { form, saveTask, discardChanges, closeEditor } = useTaskEditor(editorState);
+  const { form, saveTask, discardChanges, closeEditor, reschedulePrompt } =
+    useTaskEditor(editorState);
   const bodyEditor = useBodyEditor(form, editorState);
   const [mode, setMode] = useState(INITIAL_MODE);
   const [toolbarHeight, setToolbarHeight] = useState(0);
@@ -125,6 +127,7 @@ export function TaskForm({ editorState, onReload }: TaskFormProps) {
           )}
         </>
       )}
+      {reschedulePrompt && <RescheduleSheet {...reschedulePrompt} />}
     </FormProvider>
   );
 }

@@ -7,7 +7,8 @@ import type { TaskSelection } from "../../hooks/bulk/useTaskSelection";
 import { useTaskActions } from "../../hooks/tasks/useTaskActions";
 import type { TaskSection } from "../../services/tasks/getTaskList";
 import type { SectionId, TaskFilter, TaskSummary } from "../../types/tasks";
-import { RescheduleSheet } from "../bulk/RescheduleSheet";
+import { DueDateSheet } from "../bulk/DueDateSheet";
+import { RescheduleSheet } from "../shared/RescheduleSheet";
 import { AnimatedList } from "../ui/AnimatedList";
 import { layout } from "../ui/layout";
 import { SectionTitle } from "../ui/SectionTitle";
@@ -47,7 +48,7 @@ export function TaskSectionList({
 }: TaskSectionListProps) {
   const { t } = useTranslation();
   const actions = useTaskActions();
-  const { rescheduleOverdueTasks } = useBulkReschedule();
+  const { rescheduleOverdueTasks, reschedulePrompt } = useBulkReschedule();
   const [isRescheduling, setIsRescheduling] = useState(false);
   const { selectedIds, isSelecting } = selection;
   const overdueCount = sections.find((section) => section.id === "overdue")?.taskCount ?? 0;
@@ -104,12 +105,13 @@ export function TaskSectionList({
         contentContainerStyle={styles.content}
       />
       {isRescheduling && (
-        <RescheduleSheet
+        <DueDateSheet
           subtitle={t("bulk.taskCount", { count: overdueCount })}
           onSelect={(dueDate) => rescheduleOverdueTasks(filter, dueDate)}
           onClose={() => setIsRescheduling(false)}
         />
       )}
+      {reschedulePrompt && <RescheduleSheet {...reschedulePrompt} />}
     </>
   );
 }

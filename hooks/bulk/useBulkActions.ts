@@ -23,7 +23,7 @@ export function useBulkActions({ selectedIds, clearSelection }: TaskSelection) {
   const { requestConfirmation, showDialog, showToast } = useFeedback();
   const { runAction, showErrorToast } = useRunAction();
   const { announceReadyTasks } = useTaskCompletion();
-  const { rescheduleTasks } = useBulkReschedule(clearSelection);
+  const { rescheduleTasks, reschedulePrompt } = useBulkReschedule(clearSelection);
   const taskIds = [...selectedIds];
   const updateOptions = {
     successMessage: t("bulk.toasts.updated", { count: taskIds.length }),
@@ -69,6 +69,7 @@ export function useBulkActions({ selectedIds, clearSelection }: TaskSelection) {
   }
 
   return {
+    reschedulePrompt,
     completeSelection: () => confirmAndComplete().catch(showErrorToast),
     setDueDate: (dueDate: CalendarDate | null) => rescheduleTasks(taskIds, dueDate),
     setPriority: (priority: Priority) =>

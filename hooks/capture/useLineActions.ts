@@ -3,8 +3,7 @@ import { usePlatform } from "../../contexts/PlatformContext";
 import { fitEditorFields, mergeLines, type CaptureDefaults } from "../../lib/capture/captureFields";
 import type { TaskInput } from "../../lib/tasks/taskInput";
 import { createTasksFromLines } from "../../services/capture/createTasksFromLines";
-import type { ServiceContext } from "../../services/context";
-import { runUndoableAction } from "../../services/database/undo";
+import { createTasksWithPhoto } from "../../services/capture/createTasksWithPhoto";
 import { createTask } from "../../services/tasks/saveTask";
 import type { PickedFile } from "../../types/adapters/files";
 import { openTaskEditor } from "../navigation";
@@ -20,14 +19,8 @@ export interface CapturedLines {
 /** Resolving to false keeps the lines open for another attempt. */
 export type CapturedLinesHandler = (result: CapturedLines) => Promise<boolean>;
 
-export type AttachPhoto = (
-  context: ServiceContext,
-  taskId: string,
-  photo: PickedFile,
-) => Promise<unknown>;
-
 /** Turns pasted or photographed lines into one task, or into one task each. */
-export function useLineActions(defaults: CaptureDefaults, attachPhoto?: AttachPhoto) {
+export function useLineActions(defaults: CaptureDefaults) {
   const { t } = useTranslation();
   const { clock } = usePlatform().adapters;
   const { runAction, showErrorToast } = useRunAction();
@@ -36,12 +29,11 @@ export function useLineActions(defaults: CaptureDefaults, attachPhoto?: AttachPh
   function createTaskWithPhoto(fields: Partial<TaskInput>, photo: PickedFile) {
     return runAction(
       (context) =>
-        runUndoableAction(context, async (context) => {
-          const result = await createTask(context, fitEditorFields(fields));
-          await attachPhoto?.(context, result.taskId, photo);
-          return result;
+        createTasksWithPhoto(context, photo, async (context) => {
+          const { taskId } = await createTask(context, fitEditorFields(fields));
+          return { taskIds: [taskId] };
         }),
-      { onSuccess: ({ taskId }) => openTaskEditor(taskId) },
+      { onSuccess: ({ taskIds: [taskId] }) => taskId && openTaskEditor(taskId) },
     );
   }
 
@@ -60,10 +52,9 @@ export function useLineActions(defaults: CaptureDefaults, attachPhoto?: AttachPh
   function createTasks({ lines, photo }: CapturedLines) {
     return runAction(
       (context) =>
-        runUndoableAction(context, async (context) => {
-          const { taskIds } = await createTasksFromLines(context, lines, defaults);
-          if (photo) for (const taskId of taskIds) await attachPhoto?.(context, taskId, photo);
-        }),
+        createTasksWithPhoto(context, photo, (context) =>
+          createTasksFromLines(context, lines, defaults),
+        ),
       { successMessage: t("capture.lines.created", { count: lines.length }) },
     );
   }

@@ -3,15 +3,20 @@ import type { TFunction } from "i18next";
 import { useRef } from "react";
 import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
+import { useDates } from "../../contexts/DateContext";
 import { useFeedback } from "../../contexts/FeedbackContext";
 import { getChangedFields } from "../../lib/editor/getChangedFields";
+import { resolveSchedule } from "../../lib/tasks/schedule";
 import { taskInputSchema, type TaskInput } from "../../lib/tasks/taskInput";
+import { writeWithMoves } from "../../services/calendar/reschedule";
+import type { ServiceContext } from "../../services/context";
 import {
   commitDraft,
   discardDraft,
   loadEditorState,
   type EditorState,
 } from "../../services/editor/drafts";
+import { useReschedulePrompt } from "../calendar/useReschedulePrompt";
 import { setServiceError } from "../formErrors";
 import { goBack } from "../navigation";
 import { useAccountQuery } from "../useAccountQuery";
@@ -52,6 +57,8 @@ export function useTaskEditor({ baseInput, draft, isRestored }: EditorState) {
   const { t } = useTranslation();
   const { runAction } = useRunAction();
   const { requestConfirmation } = useFeedback();
+  const { today } = useDates();
+  const { requestSuccessorMoves, reschedulePrompt } = useReschedulePrompt();
   const initialValues = { ...baseInput, ...draft.changes };
   const form = useForm<TaskInput>({
     resolver: zodResolver(taskInputSchema),
@@ -62,12 +69,26 @@ export function useTaskEditor({ baseInput, draft, isRestored }: EditorState) {
   // The screen still takes taps while it animates away.
   const isSavedRef = useRef(false);
 
+  /** Resolves to the successors to move with the task, or to null to cancel the save. */
+  async function askAboutSuccessors() {
+    const { taskId } = draft;
+    const values = form.getValues();
+    const { startDate, dueDate } = resolveSchedule(values, today);
+    if (!taskId || dueDate === baseInput.dueDate) return [];
+    return requestSuccessorMoves([
+      { taskId, startDate, dueDate, successorIds: values.successorIds },
+    ]);
+  }
+
   /** Resolves to whether the task is saved. */
   async function saveTask() {
     if (isSavedRef.current) return true;
     await form.handleSubmit(async () => {
       await flushDraft();
-      await runAction((context) => commitDraft(context, getDraft()), {
+      const moves = await askAboutSuccessors();
+      if (!moves) return;
+      const writeTask = (context: ServiceContext) => commitDraft(context, getDraft());
+      await runAction((context) => writeWithMoves(context, moves, writeTask), {
         successMessage: t(draft.taskId ? "editor.saved" : "editor.created"),
         onSuccess: () => {
           isSavedRef.current = true;
@@ -93,5 +114,5 @@ export function useTaskEditor({ baseInput, draft, isRestored }: EditorState) {
     if (isConfirmed) await discardChanges(goBack);
   }
 
-  return { form, saveTask, discardChanges, closeEditor };
+  return { form, saveTask, discardChanges, closeEditor, reschedulePrompt };
 }

@@ -10,11 +10,8 @@ export const bulk = {
   date: "Date",
   nextWeek: "Next week",
   tag: {
-    action: "Tag",
+    action: "Add tag",
     title: "Add a tag",
-    search: "Find or create a tag",
-    create: "Create “{{path}}”",
-    empty: "Type a name to create your first tag.",
   },
   blocked: {
     title_one: "{{count}} task is still blocked",

@@ -11,11 +11,8 @@ export const bulk: Translation<Messages["bulk"]> = {
   date: "日期",
   nextWeek: "下周",
   tag: {
-    action: "标签",
+    action: "加标签",
     title: "添加标签",
-    search: "查找或新建标签",
-    create: "新建“{{path}}”",
-    empty: "输入名称，新建第一个标签。",
   },
   blocked: {
     title_other: "{{count}} 项任务的前置任务还没完成",

@@ -26,8 +26,8 @@ export async function requireFileSize({ adapters }: DeviceContext, uri: string, 
   });
 }
 
-/** Moves a picked file into the account's directory. Saving a task with the result stores its row. */
-export async function importPickedFile(
+/** Copies a picked file into the account's directory. Saving a task with the result stores its row. */
+export async function copyPickedFile(
   context: ServiceContext,
   { uri, fileName, mime }: PickedFile,
 ): Promise<Attachment> {
@@ -47,9 +47,14 @@ export async function importPickedFile(
   } catch (error) {
     await fileSystem.deleteFile(destinationUri);
     throw error;
-  } finally {
-    await fileSystem.deleteFile(uri);
   }
+}
+
+/** Like `copyPickedFile`, and deletes the picked file whatever the outcome. */
+export function importPickedFile(context: ServiceContext, file: PickedFile): Promise<Attachment> {
+  return copyPickedFile(context, file).finally(() =>
+    context.adapters.fileSystem.deleteFile(file.uri),
+  );
 }
 
 /** Opens the share sheet, from which the user opens, saves or sends the file. */

@@ -69,10 +69,7 @@ export async function previewReschedule(
   };
 }
 
-/**
- * Writes the dates of `moves`, and skips done, undated, repeating and deleted tasks. Inside the
- * caller's `runUndoableAction` it joins that undo step; call it after the caller's own write.
- */
+/** Writes the dates of `moves`, and skips done, undated, repeating and deleted tasks. */
 export function applyTaskMoves(context: ServiceContext, moves: readonly TaskMove[]) {
   return runUndoableAction(context, async (context) => {
     for (const { taskId, startDate, dueDate } of moves) {
@@ -92,5 +89,17 @@ export function applyTaskMoves(context: ServiceContext, moves: readonly TaskMove
       update tasks set scheduleKind = 'date', startDate = moved.startDate, dueDate = moved.dueDate,
         updatedAt = ${getCurrentInstant(context)}
       from moved where tasks.rowid = moved.taskRowId`.execute(context.database);
+  });
+}
+
+/** Runs `write` and then applies `moves`, as one undo step. */
+export function writeWithMoves(
+  context: ServiceContext,
+  moves: readonly TaskMove[],
+  write: (context: ServiceContext) => Promise<unknown>,
+) {
+  return runUndoableAction(context, async (context) => {
+    await write(context);
+    await applyTaskMoves(context, moves);
   });
 }

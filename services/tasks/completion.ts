@@ -6,7 +6,7 @@ import { getCurrentInstant, type ServiceContext } from "../context";
 import { toSqlList } from "../database/statements";
 import { runUndoableAction } from "../database/undo";
 import { listSubtreeIds } from "./hierarchy";
-import { selectOccurrences, setOccurrenceStatus } from "./occurrences";
+import { selectOccurrences, storeOccurrences } from "./occurrences";
 import { getTaskRow, selectActiveTasks, updateTaskRows } from "./taskRows";
 import { buildIsBlockedSql, buildIsDoneSql } from "./taskSql";
 import { loadTimeReference, type TimeReference } from "./timeReference";
@@ -80,9 +80,10 @@ export function completeTasks(context: ServiceContext, taskIds: readonly string[
       const oneTimeIds = tasks.filter((task) => !task.occurrenceDate).map((task) => task.id);
       const completedAt = getCurrentInstant(context);
       await updateTaskRows(context, oneTimeIds, { status: "done", completedAt });
-      for (const { id: taskId, occurrenceDate: date } of tasks) {
-        if (date) await setOccurrenceStatus(context, { taskId, date, status: "done" }, time.today);
-      }
+      const occurrences = tasks.flatMap(({ id: taskId, occurrenceDate: date }) =>
+        date ? { taskId, date, status: "done" as const } : [],
+      );
+      await storeOccurrences(context, occurrences, time.today);
     });
   });
 }
@@ -94,7 +95,7 @@ function closeOccurrence(
   return runUndoableAction(context, async (context) => {
     const time = await loadTimeReference(context);
     return collectReadyTasks(context, [occurrence.taskId], time, () =>
-      setOccurrenceStatus(context, occurrence, time.today),
+      storeOccurrences(context, [occurrence], time.today),
     );
   });
 }
@@ -136,6 +137,6 @@ export function reopenTask(context: ServiceContext, taskId: string, occurrenceDa
       .orderBy("completedAt", "desc")
       .executeTakeFirst();
     const date = occurrenceDate ?? lastCompleted?.date;
-    if (date) await setOccurrenceStatus(context, { taskId, date, status: "missed" }, today);
+    if (date) await storeOccurrences(context, [{ taskId, date, status: "missed" }], today);
   });
 }

@@ -29,20 +29,24 @@ export async function listOccurrences(
   return selectOccurrences(context, taskId).orderBy("date", "desc").limit(rowLimit).execute();
 }
 
-/** Stores an occurrence's status. A `missed` occurrence that can still be done becomes open. */
-export async function setOccurrenceStatus(
+/** Stores each occurrence's status. A `missed` one that can still be done becomes open. */
+export async function storeOccurrences(
   context: ServiceContext,
-  occurrence: Occurrence,
+  occurrences: readonly Occurrence[],
   today: CalendarDate,
 ): Promise<void> {
-  const { taskId, status } = occurrence;
-  const completedAt = status === "done" ? getCurrentInstant(context) : null;
-  await context.database
-    .insertInto("occurrences")
-    .values({ ...createRowKey(context), ...occurrence, completedAt })
-    .onConflict((conflict) =>
-      conflict.columns(["accountId", "taskId", "date"]).doUpdateSet({ status, completedAt }),
-    )
-    .execute();
-  await refreshOccurrenceDates(context, [taskId], today);
+  if (occurrences.length === 0) return;
+  for (const occurrence of occurrences) {
+    const { status } = occurrence;
+    const completedAt = status === "done" ? getCurrentInstant(context) : null;
+    await context.database
+      .insertInto("occurrences")
+      .values({ ...createRowKey(context), ...occurrence, completedAt })
+      .onConflict((conflict) =>
+        conflict.columns(["accountId", "taskId", "date"]).doUpdateSet({ status, completedAt }),
+      )
+      .execute();
+  }
+  const taskIds = occurrences.map((occurrence) => occurrence.taskId);
+  await refreshOccurrenceDates(context, taskIds, today);
 }

@@ -85,7 +85,7 @@ test("bulk edit", async ({ page, t, localize, openApp, captureState }) => {
   await tapButton(page, t("bulk.tag.action"));
   await page.getByRole("dialog").getByRole("searchbox").fill(localize("re", "报"));
   await captureState("bulk-tag");
-  await tapButton(page, t("bulk.tag.create", { path: localize("re", "报") }));
+  await tapButton(page, t("tags.newTag", { path: localize("re", "报") }));
   await tapButton(page, t("common.undo"));
   await tapButton(page, t("bulk.reschedule"));
   await captureState("bulk-reschedule");

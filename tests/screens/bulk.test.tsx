@@ -51,9 +51,9 @@ test("tags every selected task", async () => {
   await openTwoTasks();
   await selectTasks("Task A", "Task B");
 
-  await pressButton("Tag");
-  await typeText("Find or create a tag", "#home");
-  await pressButton("Create “home”");
+  await pressButton("Add tag");
+  await typeText("Search or create a tag", "#home");
+  await pressButton("New tag “home”");
 
   expect(screen.getAllByText("home")).toHaveLength(2);
 });

@@ -8,7 +8,7 @@ import { Chip } from "../ui/Chip";
 import { layout } from "../ui/layout";
 import { Sheet } from "../ui/Sheet";
 
-interface RescheduleSheetProps {
+interface DueDateSheetProps {
   subtitle: string;
   /** Receives null for "No date". */
   onSelect: (dueDate: CalendarDate | null) => unknown;
@@ -16,7 +16,7 @@ interface RescheduleSheetProps {
 }
 
 /** Picks one due date for several tasks. The sheet closes when a date is picked. */
-export function RescheduleSheet({ onSelect, ...sheetProps }: RescheduleSheetProps) {
+export function DueDateSheet({ onSelect, ...sheetProps }: DueDateSheetProps) {
   const { t } = useTranslation();
   const { today } = useDates();
   const shortcuts = [
