@@ -3,6 +3,7 @@ import { useMemo } from "react";
 import { useTranslation } from "react-i18next";
 import { useAccount } from "../contexts/AccountContext";
 import { useFeedback } from "../contexts/FeedbackContext";
+import { useRequestReconciliation } from "../contexts/NotificationContext";
 import { getErrorMessage } from "../lib/getErrorMessage";
 import type { ServiceContext } from "../services/context";
 import { undoAction, type Undoable } from "../services/database/undo";
@@ -25,6 +26,7 @@ export function useRunAction() {
   const { serviceContext } = useAccount();
   const queryClient = useQueryClient();
   const { showToast } = useFeedback();
+  const requestReconciliation = useRequestReconciliation();
   const { t } = useTranslation();
 
   return useMemo(() => {
@@ -38,7 +40,10 @@ export function useRunAction() {
       showToast({ message, action: { label: t("common.undo"), onPress } });
     }
 
-    /** Runs `write`, reports its outcome and reloads the queries. Resolves to whether it committed. */
+    /**
+     * Runs `write`, reports its outcome, reloads the queries and updates the scheduled
+     * notifications. Resolves to whether it committed.
+     */
     async function runAction<Result>(
       write: (context: ServiceContext) => Promise<Result>,
       { successMessage, onSuccess, onError = showErrorToast }: ActionOptions<Result> = {},
@@ -58,9 +63,11 @@ export function useRunAction() {
       // `invalidateQueries` alone would keep a first load that began before the write.
       await queryClient.cancelQueries();
       await queryClient.invalidateQueries();
+      // This comes last, so that its queries do not wait in front of the screen's.
+      requestReconciliation();
       return true;
     }
 
     return { runAction, showSuccessToast, showErrorToast };
-  }, [serviceContext, queryClient, showToast, t]);
+  }, [serviceContext, queryClient, showToast, requestReconciliation, t]);
 }

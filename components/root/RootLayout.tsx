@@ -3,6 +3,8 @@ import { useEffect, useState } from "react";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { KeyboardProvider } from "react-native-keyboard-controller";
 import { DateProvider } from "../../contexts/DateContext";
+import { NotificationProvider } from "../../contexts/NotificationContext";
+import { NotificationResponseProvider } from "../../contexts/NotificationResponseContext";
 import { usePlatform } from "../../contexts/PlatformContext";
 import { PreferencesProvider } from "../../contexts/PreferencesContext";
 import { SessionProvider } from "../../contexts/SessionContext";
@@ -40,7 +42,11 @@ export function RootLayout() {
         <PreferencesProvider initialPreferences={startup.preferences}>
           <DateProvider>
             <SessionProvider deviceContext={startup.deviceContext} initialAccount={startup.account}>
-              <RootNavigator />
+              <NotificationProvider>
+                <NotificationResponseProvider>
+                  <RootNavigator />
+                </NotificationResponseProvider>
+              </NotificationProvider>
             </SessionProvider>
           </DateProvider>
         </PreferencesProvider>

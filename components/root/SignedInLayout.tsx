@@ -3,11 +3,15 @@ import { useMemo } from "react";
 import { AccountContext } from "../../contexts/AccountContext";
 import { QueryProvider } from "../../contexts/QueryProvider";
 import { useSession } from "../../contexts/SessionContext";
+import { useNotificationResponse } from "../../hooks/notifications/useNotificationResponse";
+import { useOpenResponse } from "../../hooks/notifications/useOpenResponse";
 import { useRefreshOnTimeChange } from "../../hooks/useRefreshOnTimeChange";
+import { TimerObserver } from "../focus/TimerObserver";
 import { FeedbackProvider } from "./FeedbackProvider";
 
 function AccountNavigator() {
   useRefreshOnTimeChange();
+  useNotificationResponse(useOpenResponse());
   return <Stack screenOptions={{ headerShown: false }} />;
 }
 
@@ -25,6 +29,7 @@ export function SignedInLayout() {
       <QueryProvider>
         <FeedbackProvider>
           <AccountNavigator />
+          <TimerObserver />
         </FeedbackProvider>
       </QueryProvider>
     </AccountContext>

@@ -1,5 +1,7 @@
 import { router } from "expo-router";
+import Bell from "lucide-react-native/icons/bell";
 import LogOut from "lucide-react-native/icons/log-out";
+import Timer from "lucide-react-native/icons/timer";
 import Trash from "lucide-react-native/icons/trash";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
@@ -38,6 +40,18 @@ export function SettingsScreen() {
         <View>
           <SectionTitle title={t("settings.general")} />
           <ListCard>
+            <ListRow
+              icon={Bell}
+              title={t("notifications.title")}
+              hasChevron
+              onPress={() => router.navigate("/settings/notifications")}
+            />
+            <ListRow
+              icon={Timer}
+              title={t("focus.settings.title")}
+              hasChevron
+              onPress={() => router.navigate("/settings/focus")}
+            />
             <AppearanceRow />
             <LanguageRow />
           </ListCard>

@@ -11,6 +11,9 @@ import { getTaskRow, updateTaskRows } from "../../services/tasks/taskRows";
 import type { CalendarDate } from "../../types/dates";
 import { DEMO_TASKS, type DemoTask, type DemoText } from "./demoTasks";
 import { DEMO_PASSWORD } from "./logins";
+import { seedFocusHistory } from "./seedFocusHistory";
+
+const FOCUS_HISTORY_DAY_COUNT = 30;
 
 interface Seeder {
   context: ServiceContext;
@@ -107,4 +110,5 @@ export async function seedDemoData(context: ServiceContext, language: Language):
     if (task.key) seeder.taskIdByKey.set(task.key, taskId);
     await seedHistory(seeder, taskId, task);
   }
+  await seedFocusHistory(context, FOCUS_HISTORY_DAY_COUNT);
 }

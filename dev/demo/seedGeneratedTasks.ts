@@ -10,10 +10,12 @@ import { buildTaskRow } from "../../services/tasks/taskColumns";
 import type { CalendarDate } from "../../types/dates";
 import { CATEGORIES, PRIORITIES, REPEAT_KINDS, type Schedule } from "../../types/tasks";
 import { createRandom, type Random } from "./random";
+import { seedFocusHistory } from "./seedFocusHistory";
 
 const DONE_FRACTION = 0.7;
 const DEPENDENCIES_PER_TASK = 0.3;
 const MAX_BODY_LENGTH = 600;
+const FOCUS_HISTORY_DAY_COUNT = 365;
 
 const ENGLISH = {
   separator: " ",
@@ -79,7 +81,7 @@ function generateTaskRow(
     : row;
 }
 
-/** Adds `taskCount` seeded tasks: 70% done, a third in Chinese and a fifth tagged. */
+/** Adds a year of focus and `taskCount` seeded tasks: 70% done, a third in Chinese, a fifth tagged. */
 export async function seedGeneratedTasks(context: ServiceContext, taskCount: number, seed = 1) {
   const random = createRandom(seed);
   const today = toCalendarDate(context.adapters.clock.getNow());
@@ -109,5 +111,6 @@ export async function seedGeneratedTasks(context: ServiceContext, taskCount: num
     await insertRows(context.database, "tasks", tasks);
     await insertRows(context.database, "relations", dependencies);
     await insertManualTags(context, taskTags);
+    await seedFocusHistory(context, FOCUS_HISTORY_DAY_COUNT);
   });
 }

@@ -4,7 +4,10 @@ import { TRANSITION_DURATION_MS } from "../../constants/design/tokens";
 import { useAccount } from "../../contexts/AccountContext";
 import { useFeedback } from "../../contexts/FeedbackContext";
 import type { Undoable } from "../../services/database/undo";
-import { notifyReadyTasks } from "../../services/notifications/notifyReadyTasks";
+import {
+  describeReadyTasks,
+  notifyReadyTasks,
+} from "../../services/notifications/notifyReadyTasks";
 import {
   completeTask,
   countOpenSubtasks,
@@ -35,8 +38,7 @@ export function useTaskCompletion() {
       const { readyTasks } = result;
       if (readyTasks.length === 0) return;
       if (await notifyReadyTasks(serviceContext, readyTasks).catch(() => false)) return;
-      const title = readyTasks.map((task) => task.title).join(t("common.listSeparator"));
-      showSuccessToast(t("notifications.readyToStart", { title }), result);
+      showSuccessToast(describeReadyTasks(readyTasks), result);
     }
 
     function confirmOverride(task: TaskSummary) {

@@ -1,3 +1,77 @@
 import type { Messages, Translation } from "../types";
 
-export const focus: Translation<Messages["focus"]> = {};
+export const focus: Translation<Messages["focus"]> = {
+  title: "专注",
+  phases: { focus: "专注", shortBreak: "短休息", longBreak: "长休息" },
+  paused: "已暂停",
+  openTimer: "查看计时",
+  tabLabels: { running: "专注，正在计时", paused: "专注，计时已暂停" },
+  nextPhase: {
+    focus: "接下来是第 {{sessionNumber}}/{{sessionCount}} 轮",
+    shortBreak: "第 {{sessionNumber}}/{{sessionCount}} 轮",
+    longBreak: "第 {{sessionNumber}}/{{sessionCount}} 轮 · 之后是长休息",
+  },
+  sessionCount_other: "专注 {{count}} 次",
+  duration: {
+    minutes: "{{minutes}}分钟",
+    hours: "{{hours}}小时",
+    hoursAndMinutes: "{{hours}}小时{{minutes}}分",
+  },
+  controls: {
+    start: "开始专注",
+    pause: "暂停",
+    resume: "继续",
+    stop: "停止",
+    skipFocus: "跳到休息",
+    skipBreak: "跳过休息",
+  },
+  link: {
+    action: "关联任务",
+    label: "关联的任务：{{title}}",
+    pickerTitle: "专注于",
+    orderHint: "可以开始的任务排在前面",
+    unlinkHint: "取消勾选即可不关联任务",
+  },
+  endEarly: {
+    title: "提前结束这次专注？",
+    message_other: "已专注的 {{count}} 分钟不会计入统计。",
+    stop: "结束专注",
+    skip: "开始休息",
+    cancel: "继续专注",
+  },
+  switchTask: {
+    title: "已有一次专注在进行",
+    message: "计时会继续，这次专注将记到“{{title}}”上。",
+    confirm: "换成这个任务",
+  },
+  finished: {
+    title: "专注完成",
+    message: "在“{{title}}”上专注了 {{duration}}",
+    log: "记录进展",
+    logged: "已记录",
+    loggedToast: "已写入任务日志",
+    logText: "专注推进了 {{minutes}} 分钟",
+  },
+  alertsOff: { message: "通知已关闭，时间到了不会提醒你。", action: "去开启" },
+  statistics: {
+    week: "本周",
+    streak: "连续",
+    dayCount_other: "{{count}}天",
+    chart: "最近 30 天的专注时长",
+    emptyChart: "完成一次专注后，这里会显示图表",
+    noFocus: "没有专注",
+  },
+  history: {
+    title: "专注记录",
+    noTask: "未关联任务",
+    stoppedCount: "提前结束 {{count}} 次",
+    emptyTitle: "还没有专注记录",
+    emptyMessage: "每次专注都会按日期和任务列在这里。",
+  },
+  settings: {
+    title: "专注计时",
+    lengths: "时长（分钟）",
+    note: "每完成四次专注有一次长休息。已经开始的专注或休息保持原来的时长。",
+    reset: "恢复默认时长",
+  },
+};

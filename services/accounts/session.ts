@@ -1,6 +1,7 @@
 import { z } from "zod";
 import type { SignInInput } from "../../lib/accounts/accountInput";
 import type { Account } from "../../types/accounts";
+import type { SqlBoolean } from "../../types/tables/columns";
 import { getCurrentInstant, type DeviceContext, type ServiceContext } from "../context";
 import { toSqlBoolean } from "../database/statements";
 import { runTransaction } from "../database/transaction";
@@ -19,23 +20,32 @@ async function findAccount(context: DeviceContext, accountId: string | null) {
   return (await listAccounts(context)).find((account) => account.id === accountId) ?? null;
 }
 
+/** The session has already changed, so a notification failure must not be reported as its failure. */
+function dismissNotifications({ adapters }: DeviceContext): Promise<void> {
+  return adapters.notifications.dismissDeliveredNotifications().catch(console.warn);
+}
+
 /** Starts a session for an account whose password the caller has just set or verified. */
-export function startSession(context: ServiceContext): Promise<Account> {
-  return runTransaction(context, async (context) => {
-    await updateAccountRow(context, { lastOpenedAt: getCurrentInstant(context) });
+export async function startSession(
+  context: ServiceContext,
+  columns: { shouldStaySignedIn?: SqlBoolean } = {},
+): Promise<Account> {
+  const previousAccountId = await getDeviceSetting(context, ACTIVE_ACCOUNT_SETTING);
+  const account = await runTransaction(context, async (context) => {
+    await updateAccountRow(context, { ...columns, lastOpenedAt: getCurrentInstant(context) });
     await setDeviceSetting(context, ACTIVE_ACCOUNT_SETTING, context.accountId);
     const account = await findAccount(context, context.accountId);
     if (!account) throw new Error(`accountId ${context.accountId} does not exist`);
     return account;
   });
+  // An account that closed the app without signing out may have left task text on display.
+  if (previousAccountId && previousAccountId !== account.id) await dismissNotifications(context);
+  return account;
 }
 
 export async function signIn(context: ServiceContext, input: SignInInput): Promise<Account> {
   await verifyPassword(context, input.currentPassword);
-  return runTransaction(context, async (context) => {
-    await updateAccountRow(context, { shouldStaySignedIn: toSqlBoolean(input.shouldStaySignedIn) });
-    return startSession(context);
-  });
+  return startSession(context, { shouldStaySignedIn: toSqlBoolean(input.shouldStaySignedIn) });
 }
 
 /** Returns the account that chose to stay signed in, or null if a password is needed. */
@@ -51,6 +61,5 @@ export async function signOut(context: ServiceContext): Promise<void> {
     await setDeviceSetting(context, ACTIVE_ACCOUNT_SETTING, null);
     await discardUndoStep(context);
   });
-  // The session has ended, so a notification failure must not keep the account's screens open.
-  await context.adapters.notifications.dismissDeliveredNotifications().catch(console.warn);
+  await dismissNotifications(context);
 }

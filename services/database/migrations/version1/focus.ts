@@ -14,4 +14,27 @@ export const FOCUS_STATEMENTS = [
   defineDetachTrigger("focusSessions", "taskId"),
   "create index focusSessions_started on focusSessions (accountId, startedAt)",
   "create index focusSessions_task on focusSessions (accountId, taskId) where taskId is not null",
+  defineAccountTable(
+    "focusTimers",
+    `status text not null check (status in ('idle', 'running', 'paused')),
+    phase text not null check (phase in ('focus', 'shortBreak', 'longBreak')),
+    taskId text,
+    completedFocusCount integer not null check (completedFocusCount >= 0),
+    startedAt text not null,
+    durationMs integer not null check (durationMs > 0),
+    elapsedMs integer not null check (elapsedMs between 0 and durationMs),
+    checkpointAt text not null,
+    check (id = accountId),
+    ${defineForeignKey("taskId", "tasks", "no action")}`,
+  ),
+  defineDetachTrigger("focusTimers", "taskId"),
+  defineAccountTable(
+    "reminderSnoozes",
+    `dueDate text not null check (dueDate is date(dueDate)),
+    dueTime text not null check (dueTime is strftime('%H:%M', dueTime)),
+    remindAt text not null,
+    ${defineForeignKey("id", "tasks")}`,
+  ),
+  `create index tasks_reminder on tasks (accountId, dueDate, dueTime, reminderLeadMinutes)
+    where status = 'open' and deletedAt is null and dueTime is not null`,
 ];

@@ -1,0 +1,1 @@
+export { FocusSettingsScreen as default } from "../../../components/focus/FocusSettingsScreen";
