@@ -85,13 +85,20 @@ export function createNotificationAdapter(): NotificationAdapter {
   // Only this process's requests count as intact. A force stop on Android cancels the alarms of
   // earlier ones, which the library still lists.
   const requestById = new Map<string, NotificationRequest>();
-  let registeredLanguage: string | null = null;
+  let registration: { language: string; completion: Promise<void> } | null = null;
 
+  /** Registers once for each language, also for concurrent callers. A failure is not cached. */
   async function ensureRegistration() {
     const { language } = i18n;
-    if (language === registeredLanguage) return;
-    await registerChannelsAndActions();
-    registeredLanguage = language;
+    if (registration?.language !== language) {
+      registration = { language, completion: registerChannelsAndActions() };
+    }
+    try {
+      await registration.completion;
+    } catch (error) {
+      registration = null;
+      throw error;
+    }
   }
 
   return {

@@ -12,8 +12,10 @@ const [ReconciliationContext, useRequestReconciliation] =
 /** Returns a stable function that updates the scheduled notifications in the background. */
 export { useRequestReconciliation };
 
-/** Whether the latest reconciliation failed. */
-export const ReconciliationFailureContext = createContext(false);
+type ReconciliationOutcome = Awaited<ReturnType<typeof reconcileNotifications>> | "failed";
+
+/** How the latest reconciliation ended. */
+export const ReconciliationOutcomeContext = createContext<ReconciliationOutcome>("scheduled");
 
 /** Keeps the scheduled notifications true, whether or not an account is signed in. */
 export function NotificationProvider({ children }: { children: ReactNode }) {
@@ -21,13 +23,12 @@ export function NotificationProvider({ children }: { children: ReactNode }) {
   const dates = useDates();
   const datesRef = useRef(dates);
   const [enqueueJob] = useState(createCoalescingQueue);
-  const [hasFailed, setHasFailed] = useState(false);
+  const [outcome, setOutcome] = useState<ReconciliationOutcome>("scheduled");
 
   const requestReconciliation = useCallback(() => {
     enqueueJob(() =>
-      reconcileNotifications(deviceContext, datesRef.current).then(
-        () => setHasFailed(false),
-        () => setHasFailed(true),
+      reconcileNotifications(deviceContext, datesRef.current).then(setOutcome, () =>
+        setOutcome("failed"),
       ),
     );
   }, [enqueueJob, deviceContext]);
@@ -48,7 +49,7 @@ export function NotificationProvider({ children }: { children: ReactNode }) {
 
   return (
     <ReconciliationContext value={requestReconciliation}>
-      <ReconciliationFailureContext value={hasFailed}>{children}</ReconciliationFailureContext>
+      <ReconciliationOutcomeContext value={outcome}>{children}</ReconciliationOutcomeContext>
     </ReconciliationContext>
   );
 }

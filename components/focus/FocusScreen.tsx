@@ -33,12 +33,12 @@ function FocusContent({ timer }: { timer: FocusTimer }) {
 
   return (
     <ScrollView contentContainerStyle={styles.content}>
-      {timer.status === "running" && <TimerAlertBanner />}
       <View style={[layout.center, styles.timer]}>
         <TimerDial timer={timer} />
         <LinkedTaskChip task={task} />
-        <TimerControls timer={timer} taskId={task?.id ?? null} />
+        <TimerControls timer={timer} />
       </View>
+      {timer.status === "running" && <TimerAlertBanner />}
       {task && finishedFocus && <FinishedFocusCard task={task} {...finishedFocus} />}
       <QueryContent query={statisticsQuery}>
         {(statistics) => <FocusStatisticsCard statistics={statistics} />}
@@ -59,7 +59,7 @@ export function FocusScreen() {
       >
         <IconButton
           icon={Settings}
-          label={t("focus.settings.title")}
+          label={t("focus.settings.action")}
           onPress={() => router.navigate("/settings/focus")}
         />
         <IconButton
@@ -75,10 +75,9 @@ export function FocusScreen() {
 
 const styles = StyleSheet.create({
   content: {
-    flexGrow: 1,
     gap: SPACING.md,
     paddingHorizontal: SCREEN_MARGIN,
     paddingBottom: SPACING.lg,
   },
-  timer: { flexGrow: 1, gap: SPACING.md, paddingVertical: SPACING.sm },
+  timer: { gap: SPACING.lg, paddingVertical: SPACING.lg },
 });

@@ -1,18 +1,17 @@
 import { router } from "expo-router";
 import BellOff from "lucide-react-native/icons/bell-off";
+import { use } from "react";
 import { useTranslation } from "react-i18next";
-import {
-  useEnabledKinds,
-  useNotificationPermission,
-} from "../../hooks/notifications/notificationQueries";
+import { ReconciliationOutcomeContext } from "../../contexts/NotificationContext";
+import { useEnabledKinds } from "../../hooks/notifications/notificationQueries";
 import { Banner } from "../ui/Banner";
 
 /** Warns that the system blocks the alert that the user expects at the end of the phase. */
 export function TimerAlertBanner() {
   const { t } = useTranslation();
   const isAlertEnabled = useEnabledKinds().data?.timer;
-  const permission = useNotificationPermission().data;
-  if (!isAlertEnabled || permission !== "blocked") return null;
+  const outcome = use(ReconciliationOutcomeContext);
+  if (!isAlertEnabled || outcome !== "refused") return null;
 
   return (
     <Banner

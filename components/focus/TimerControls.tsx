@@ -37,11 +37,10 @@ function RoundButton({ icon, label, onPress, isPrimary, isDisabled }: RoundButto
   );
 }
 
-/** A new focus starts on `taskId`. */
-export function TimerControls({ timer, taskId }: { timer: FocusTimer; taskId: string | null }) {
+export function TimerControls({ timer }: { timer: FocusTimer }) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { sendCommand, endPhaseEarly } = useTimerCommands();
+  const { sendCommand, startFocus, endPhaseEarly } = useTimerCommands();
   const isIdle = timer.status === "idle";
   const type = PRIMARY_COMMAND_TYPES[timer.status];
 
@@ -57,7 +56,7 @@ export function TimerControls({ timer, taskId }: { timer: FocusTimer; taskId: st
         isPrimary
         icon={type === "pause" ? Pause : Play}
         label={t(`focus.controls.${type}`)}
-        onPress={() => sendCommand(type === "start" ? { type, taskId } : { type })}
+        onPress={() => (type === "start" ? startFocus() : sendCommand({ type }))}
       />
       <RoundButton
         icon={SkipForward}

@@ -8,7 +8,7 @@ import { StyleSheet, View } from "react-native";
 import { RADIUS, SPACING, TONES } from "../../constants/design/tokens";
 import { useFeedback } from "../../contexts/FeedbackContext";
 import {
-  ReconciliationFailureContext,
+  ReconciliationOutcomeContext,
   useRequestReconciliation,
 } from "../../contexts/NotificationContext";
 import { usePlatform } from "../../contexts/PlatformContext";
@@ -38,7 +38,7 @@ export function PermissionCard() {
   const { runAction } = useRunAction();
   const requestReconciliation = useRequestReconciliation();
   const permissionQuery = useNotificationPermission();
-  const hasFailed = use(ReconciliationFailureContext) || permissionQuery.isError;
+  const hasFailed = use(ReconciliationOutcomeContext) === "failed" || permissionQuery.isError;
   const state = hasFailed ? "failed" : permissionQuery.data;
   if (!state) return null;
 

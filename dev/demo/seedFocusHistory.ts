@@ -29,6 +29,7 @@ export async function seedFocusHistory(context: ServiceContext, dayCount: number
     .select(["id", "dueDate"])
     .where("category", "<>", "life")
     .where("dueDate", ">", addDays(today, -dayCount))
+    .where("dueDate", "<=", today)
     .orderBy("dueDate")
     .orderBy("title")
     .execute();
@@ -36,10 +37,11 @@ export async function seedFocusHistory(context: ServiceContext, dayCount: number
   function buildDayRows(ageInDays: number) {
     const date = addDays(today, -ageInDays);
     const firstTaskIndex = tasks.findIndex(({ dueDate }) => dueDate !== null && dueDate >= date);
+    const dayTasks = tasks.slice(firstTaskIndex, firstTaskIndex + TASK_COUNT_PER_DAY);
     return START_TIMES.slice(0, pickPeriodCount(random, date, ageInDays)).map((time, index) => {
       const isCompleted = index < 3 || random.getFraction() < 0.8;
       const minuteCount = isCompleted ? DEFAULT_PHASE_MINUTES.focus : random.getInteger(4, 18);
-      const task = tasks[firstTaskIndex + random.getInteger(0, TASK_COUNT_PER_DAY - 1)];
+      const task = dayTasks[random.getInteger(0, dayTasks.length - 1)];
       const startTime = toLocalDateTime(date, time);
       return {
         ...createRowKey(context),

@@ -4,6 +4,7 @@ import { useFeedback } from "../../contexts/FeedbackContext";
 import { usePlatform } from "../../contexts/PlatformContext";
 import { getElapsedMs } from "../../lib/focus/timer";
 import type { TimerCommand } from "../../lib/focus/timerCommands";
+import { startLinkedFocus } from "../../services/focus/startLinkedFocus";
 import { runTimerCommand } from "../../services/focus/timer";
 import type { FocusTimer } from "../../types/focus";
 import { useRunAction } from "../useRunAction";
@@ -18,6 +19,11 @@ export function useTimerCommands() {
   function sendCommand(command: TimerCommand) {
     void impactAsync(ImpactFeedbackStyle.Light);
     return runAction((context) => runTimerCommand(context, command));
+  }
+
+  function startFocus() {
+    void impactAsync(ImpactFeedbackStyle.Medium);
+    return runAction(startLinkedFocus);
   }
 
   /** Asks first if a minute or more of focus would go uncounted. */
@@ -37,5 +43,5 @@ export function useTimerCommands() {
     await sendCommand({ type, phase });
   }
 
-  return { sendCommand, endPhaseEarly };
+  return { sendCommand, startFocus, endPhaseEarly };
 }

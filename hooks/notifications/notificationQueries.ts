@@ -1,3 +1,5 @@
+import { use } from "react";
+import { ReconciliationOutcomeContext } from "../../contexts/NotificationContext";
 import { getEnabledKinds } from "../../services/notifications/notificationSettings";
 import { useAccountQuery } from "../useAccountQuery";
 
@@ -7,7 +9,11 @@ export function useEnabledKinds() {
 
 /** Like every query, it reloads on returning to the foreground, as from the system settings. */
 export function useNotificationPermission() {
-  return useAccountQuery(["notifications", "permission"], ({ adapters }) =>
-    adapters.notifications.getPermission(),
+  // A reconciliation can show the permission prompt.
+  const outcome = use(ReconciliationOutcomeContext);
+  return useAccountQuery(
+    ["notifications", "permission", outcome],
+    ({ adapters }) => adapters.notifications.getPermission(),
+    { shouldKeepPreviousData: true, gcTime: 0 },
   );
 }

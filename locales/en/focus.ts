@@ -29,6 +29,7 @@ export const focus = {
     label: "Linked task: {{title}}",
     pickerTitle: "Focus on",
     orderHint: "Tasks that are ready to start come first",
+    alreadyDone: "That task is already done. Pick an open one.",
     unlinkHint: "Untick the task to focus without one",
   },
   endEarly: {
@@ -74,6 +75,7 @@ export const focus = {
   },
   settings: {
     title: "Focus timer",
+    action: "Timer settings",
     lengths: "Lengths in minutes",
     note: "A long break follows every fourth focus. A focus or break that has already started keeps its length.",
     reset: "Restore the defaults",

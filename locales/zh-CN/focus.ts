@@ -30,6 +30,7 @@ export const focus: Translation<Messages["focus"]> = {
     label: "关联的任务：{{title}}",
     pickerTitle: "专注于",
     orderHint: "可以开始的任务排在前面",
+    alreadyDone: "该任务已完成，请选择未完成的任务。",
     unlinkHint: "取消勾选即可不关联任务",
   },
   endEarly: {
@@ -70,6 +71,7 @@ export const focus: Translation<Messages["focus"]> = {
   },
   settings: {
     title: "专注计时",
+    action: "计时设置",
     lengths: "时长（分钟）",
     note: "每完成四次专注有一次长休息。已经开始的专注或休息保持原来的时长。",
     reset: "恢复默认时长",

@@ -73,6 +73,15 @@ describe("accounts", () => {
     expect(listTitles(await reconcileRequests())).toEqual(PRIVATE_TITLES);
   });
 
+  test("leaves no task text if rescheduling fails after signing out", async () => {
+    const { context, standIns, notifications, reconcileRequests } =
+      await scheduleFocusAndReminder();
+    await signOut(context);
+    standIns.failures.setFailingNames(["notifications.scheduleNotification"]);
+    await expect(reconcileRequests()).rejects.toThrow();
+    expect(listTitles(notifications.scheduled)).toEqual(["Break is over"]);
+  });
+
   test("removes task text when another account signs in", async () => {
     const { deviceContext, reconcileRequests } = await scheduleFocusAndReminder();
     await startSession((await addAccount(deviceContext, "Jun")).context);

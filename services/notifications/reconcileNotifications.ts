@@ -1,6 +1,6 @@
 import { MAX_SCHEDULED_COUNT } from "../../constants/notifications";
 import type { DateFormatter } from "../../lib/dates/dateFormatter";
-import type { NotificationRequest } from "../../types/adapters/notifications";
+import type { NotificationAdapter, NotificationRequest } from "../../types/adapters/notifications";
 import { listAccounts } from "../accounts/accountRows";
 import { ACTIVE_ACCOUNT_SETTING } from "../accounts/session";
 import type { DeviceContext } from "../context";
@@ -41,14 +41,25 @@ function isAwaitingDelivery(request: NotificationRequest | null, now: Date): boo
   return delayMs >= 0 && delayMs < DELIVERY_TIMEOUT_MS;
 }
 
+async function replaceRequest(notifications: NotificationAdapter, request: NotificationRequest) {
+  try {
+    await notifications.scheduleNotification(request);
+  } catch (error) {
+    // The previous version may have a wrong time, or task text that must no longer show.
+    await notifications.cancelNotification(request.id);
+    throw error;
+  }
+}
+
 /** Applies every difference, and then throws the first failure, if there was one. */
 async function applyRequests({ adapters }: DeviceContext, requests: NotificationRequest[]) {
   const { notifications, clock } = adapters;
   const missingById = new Map(requests.map((request) => [request.id, request]));
   const obsoleteIds: string[] = [];
   for (const { id, request } of await notifications.listScheduledNotifications()) {
-    if (JSON.stringify(request) === JSON.stringify(missingById.get(id))) missingById.delete(id);
-    else if (!isAwaitingDelivery(request, clock.getNow())) obsoleteIds.push(id);
+    const expectedRequest = missingById.get(id);
+    if (JSON.stringify(request) === JSON.stringify(expectedRequest)) missingById.delete(id);
+    if (!expectedRequest && !isAwaitingDelivery(request, clock.getNow())) obsoleteIds.push(id);
   }
 
   // Cancelling comes first, so that the count never passes the system's limit.
@@ -56,7 +67,7 @@ async function applyRequests({ adapters }: DeviceContext, requests: Notification
     obsoleteIds.map((id) => notifications.cancelNotification(id)),
   );
   const scheduleResults = await Promise.allSettled(
-    [...missingById.values()].map((request) => notifications.scheduleNotification(request)),
+    [...missingById.values()].map((request) => replaceRequest(notifications, request)),
   );
   const failure = [...cancelResults, ...scheduleResults].find(
     (result) => result.status === "rejected",
@@ -67,12 +78,14 @@ async function applyRequests({ adapters }: DeviceContext, requests: Notification
 /**
  * Makes the scheduled notifications match the stored rows of all accounts, and touches only the
  * requests that differ. Calls must not overlap; `NotificationProvider` serializes them.
+ * Resolves to `refused` if there are requests but no permission for them.
  */
 export async function reconcileNotifications(
   context: DeviceContext,
   formatter: DateFormatter,
-): Promise<void> {
+): Promise<"scheduled" | "refused"> {
   const requests = await listExpectedRequests(context, formatter);
-  const shouldSchedule = requests.length > 0 && (await ensurePermission(context));
-  await applyRequests(context, shouldSchedule ? requests : []);
+  const isRefused = requests.length > 0 && !(await ensurePermission(context));
+  await applyRequests(context, isRefused ? [] : requests);
+  return isRefused ? "refused" : "scheduled";
 }

@@ -1,4 +1,12 @@
-import { getControl, setFailingNames, tapButton, tapControl, tapRow } from "./support/actions";
+import { DEMO_PASSWORD } from "../../dev/demo/logins";
+import {
+  fillField,
+  getControl,
+  setFailingNames,
+  tapButton,
+  tapControl,
+  tapRow,
+} from "./support/actions";
 import { test } from "./support/test";
 
 function advanceClock(page, minuteCount) {
@@ -64,5 +72,30 @@ test("focus and notification settings", async ({ page, t, openApp, captureState 
   await tapButton(page, t("common.back"));
   await tapControl(page, "tab", t("common.tabs.focus"));
   await tapButton(page, t("focus.controls.start"));
+  await page.getByText(t("focus.alertsOff.message")).waitFor();
   await captureState("focus-notifications-blocked");
+});
+
+test("focus in a new account", async ({ page, t, openApp, captureState }) => {
+  await openApp("/create-account", { data: "empty", account: null });
+  await setNotificationState(page, { isPromptAvailable: true });
+  await fillField(page, t("accounts.username"), "Mei");
+  await fillField(page, t("accounts.password"), DEMO_PASSWORD);
+  await fillField(page, t("accounts.passwordConfirmation"), DEMO_PASSWORD);
+  await tapButton(page, t("accounts.createAccount"));
+  await tapButton(page, t("accounts.saveCode.confirm"));
+  await tapButton(page, t("settings.title"));
+  await tapRow(page, t("notifications.title"));
+  await captureState("notifications-requestable");
+  await tapButton(page, t("common.back"));
+  await tapButton(page, t("common.back"));
+
+  await tapControl(page, "tab", t("common.tabs.focus"));
+  await captureState("focus-empty");
+  await tapButton(page, t("focus.history.title"));
+  await captureState("focus-history-empty");
+  await tapButton(page, t("focus.openTimer"));
+  await setFailingNames(page, ["sqlite.write"]);
+  await tapButton(page, t("focus.controls.start"));
+  await captureState("focus-write-error");
 });

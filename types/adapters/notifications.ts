@@ -66,6 +66,7 @@ export interface NotificationAdapter {
   requestPermission(): Promise<boolean>;
   presentNotification(content: NotificationContent): Promise<void>;
   listScheduledNotifications(): Promise<ScheduledNotification[]>;
+  /** Replaces a scheduled request that has the same `id`. */
   scheduleNotification(request: NotificationRequest): Promise<void>;
   cancelNotification(id: string): Promise<void>;
   dismissDeliveredNotifications(): Promise<void>;
