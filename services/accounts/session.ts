@@ -63,3 +63,11 @@ export async function signOut(context: ServiceContext): Promise<void> {
   });
   await dismissNotifications(context);
 }
+
+/** Does what signing out would have done, if the account that signed in last has been deleted. */
+export async function endOrphanedSession(context: DeviceContext): Promise<void> {
+  const accountId = await getDeviceSetting(context, ACTIVE_ACCOUNT_SETTING);
+  if (!accountId || (await findAccount(context, accountId))) return;
+  await setDeviceSetting(context, ACTIVE_ACCOUNT_SETTING, null);
+  await dismissNotifications(context);
+}

@@ -95,6 +95,14 @@ describe("accounts", () => {
     expect(notifications.delivered).toEqual([]);
   });
 
+  test("dismisses the delivered notifications of a deleted account", async () => {
+    const { context, clock, notifications, reconcileRequests } = await scheduleFocusAndReminder();
+    clock.setNow("2027-01-12T16:00");
+    await context.database.deleteFrom("accounts").execute();
+    await reconcileRequests();
+    expect(notifications.delivered).toEqual([]);
+  });
+
   test("cancels the requests of a deleted account", async () => {
     const { context, reconcileRequests } = await scheduleFocusAndReminder();
     await context.database.deleteFrom("accounts").execute();

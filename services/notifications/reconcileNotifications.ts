@@ -2,7 +2,7 @@ import { MAX_SCHEDULED_COUNT } from "../../constants/notifications";
 import type { DateFormatter } from "../../lib/dates/dateFormatter";
 import type { NotificationAdapter, NotificationRequest } from "../../types/adapters/notifications";
 import { listAccounts } from "../accounts/accountRows";
-import { ACTIVE_ACCOUNT_SETTING } from "../accounts/session";
+import { ACTIVE_ACCOUNT_SETTING, endOrphanedSession } from "../accounts/session";
 import type { DeviceContext } from "../context";
 import { getDeviceSetting } from "../settings/settings";
 import { listReminders } from "./listReminders";
@@ -84,6 +84,7 @@ export async function reconcileNotifications(
   context: DeviceContext,
   formatter: DateFormatter,
 ): Promise<"scheduled" | "refused"> {
+  await endOrphanedSession(context);
   const requests = await listExpectedRequests(context, formatter);
   const isRefused = requests.length > 0 && !(await ensurePermission(context));
   await applyRequests(context, isRefused ? [] : requests);

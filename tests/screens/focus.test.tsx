@@ -8,6 +8,7 @@ import {
   pressButton,
   pressControl,
   renderApp,
+  restartApp,
 } from "../support/screens";
 import { addTask, dumpAccount } from "../support/services";
 
@@ -46,6 +47,13 @@ test("shows the right time after the app was in the background", async () => {
   clock.advanceMinutes(22);
   await changeAppState("active");
   expect(screen.getByRole("timer")).toHaveTextContent("Short break03:00");
+});
+
+test("shows 15:00 when the app is killed and reopened after 10 minutes", async () => {
+  const device = await openAppDuringFocus(0);
+  device.clock.advanceMinutes(10);
+  await restartApp(device, "/focus");
+  expect(await screen.findByRole("timer")).toHaveTextContent("Focus15:00");
 });
 
 test("keeps the elapsed time when the clock is set back in the background", async () => {
