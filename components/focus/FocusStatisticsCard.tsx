@@ -1,5 +1,5 @@
 import { selectionAsync } from "expo-haptics";
-import { useState } from "react";
+import { memo, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { SPACING } from "../../constants/design/tokens";
@@ -26,7 +26,12 @@ function Statistic({ label, value }: { label: string; value: string }) {
   );
 }
 
-export function FocusStatisticsCard({ statistics }: { statistics: FocusStatistics }) {
+/** Memoized, so that pausing or resuming the timer does not render the chart. */
+export const FocusStatisticsCard = memo(function FocusStatisticsCard({
+  statistics,
+}: {
+  statistics: FocusStatistics;
+}) {
   const { todaySeconds, weekSeconds, streakDayCount, dailyTotals } = statistics;
   const { t } = useTranslation();
   const { today, formatDate } = useDates();
@@ -79,7 +84,7 @@ export function FocusStatisticsCard({ statistics }: { statistics: FocusStatistic
       )}
     </Card>
   );
-}
+});
 
 const styles = StyleSheet.create({
   card: { gap: SPACING.sm },

@@ -4,8 +4,10 @@ import { getFocusStatistics } from "../../services/focus/statistics";
 import { getPhaseMinutes, loadFocusTimer } from "../../services/focus/timer";
 import { useAccountQuery } from "../useAccountQuery";
 
+export const TIMER_QUERY_KEY = ["focus", "timer"];
+
 export function useFocusTimer() {
-  return useAccountQuery(["focus", "timer"], loadFocusTimer);
+  return useAccountQuery(TIMER_QUERY_KEY, loadFocusTimer);
 }
 
 export function useLinkedTask() {

@@ -1,29 +1,38 @@
+import { useQueryClient } from "@tanstack/react-query";
 import { impactAsync, ImpactFeedbackStyle } from "expo-haptics";
 import { useTranslation } from "react-i18next";
 import { useFeedback } from "../../contexts/FeedbackContext";
 import { usePlatform } from "../../contexts/PlatformContext";
 import { getElapsedMs } from "../../lib/focus/timer";
 import type { TimerCommand } from "../../lib/focus/timerCommands";
+import type { ServiceContext } from "../../services/context";
 import { startLinkedFocus } from "../../services/focus/startLinkedFocus";
 import { runTimerCommand } from "../../services/focus/timer";
 import type { FocusTimer } from "../../types/focus";
 import { useRunAction } from "../useRunAction";
+import { TIMER_QUERY_KEY } from "./focusQueries";
 
 export function useTimerCommands() {
   const { t } = useTranslation();
   const { clock } = usePlatform().adapters;
+  const queryClient = useQueryClient();
   const { runAction } = useRunAction();
   const { requestConfirmation } = useFeedback();
 
-  /** Resolves to whether the command was stored. */
-  function sendCommand(command: TimerCommand) {
+  /** Shows the stored timer without waiting for the reload. Resolves to whether `write` committed. */
+  function writeTimer(write: (context: ServiceContext) => Promise<FocusTimer>) {
     void impactAsync(ImpactFeedbackStyle.Light);
-    return runAction((context) => runTimerCommand(context, command));
+    return runAction(write, {
+      onSuccess: (timer) => queryClient.setQueryData(TIMER_QUERY_KEY, timer),
+    });
+  }
+
+  function sendCommand(command: TimerCommand) {
+    return writeTimer((context) => runTimerCommand(context, command));
   }
 
   function startFocus() {
-    void impactAsync(ImpactFeedbackStyle.Medium);
-    return runAction(startLinkedFocus);
+    return writeTimer(startLinkedFocus);
   }
 
   /** Asks first if a minute or more of focus would go uncounted. */
