@@ -4,7 +4,13 @@ import { normalizeText } from "../../lib/text";
 import type { TaskSummary } from "../../types/tasks";
 import type { ServiceContext } from "../context";
 import { toSqlList } from "../database/statements";
-import { buildFilterSql, buildIsBlockedSql, buildSortOrderSql, IS_OPEN_SQL } from "./taskSql";
+import {
+  buildFilterSql,
+  buildIsBlockedSql,
+  buildIsDoneSql,
+  buildSortOrderSql,
+  IS_OPEN_SQL,
+} from "./taskSql";
 import { listTaskSummaries } from "./taskSummaries";
 import { loadTimeReference } from "./timeReference";
 
@@ -31,7 +37,7 @@ export async function findTasks(
       and id not in ${toSqlList(excludedTaskIds)}
     order by
       ${phrase ? sql`instr(searchText, ${phrase}) not between 1 and length(title),` : sql``}
-      status = 'done', ${buildIsBlockedSql(time)}, ${buildSortOrderSql(time)}
+      ${buildIsDoneSql(time)}, ${buildIsBlockedSql(time)}, ${buildSortOrderSql(time)}
     limit ${rowLimit}
   `.execute(context.database);
   const taskIds = rows.map((row) => row.id);

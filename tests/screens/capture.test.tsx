@@ -125,6 +125,16 @@ describe("voice", () => {
     expect(await screen.findByText("Call the dentist")).toBeOnTheScreen();
   });
 
+  test("fills the editor's empty title", async () => {
+    await openTasks();
+    await pressButton("New task");
+    await dictateTask();
+
+    await pressButton("Use this text");
+
+    expect(screen.getByLabelText("Title")).toHaveDisplayValue("Call the dentist tomorrow at 3pm");
+  });
+
   test("keeps the text so far after an interruption", async () => {
     const { context, standIns } = await openTasks();
     await dictateTask();
