@@ -5,7 +5,7 @@ import { View } from "react-native";
 import { useTaskCompletion } from "../../hooks/tasks/useTaskCompletion";
 import { useRunAction } from "../../hooks/useRunAction";
 import { formatDuration } from "../../lib/focus/formatDuration";
-import { addFocusLogEntry } from "../../services/focus/addFocusLogEntry";
+import { addLogEntry } from "../../services/editor/logEntries";
 import type { FinishedFocus } from "../../services/focus/getLinkedTask";
 import type { TaskSummary } from "../../types/tasks";
 import { Button } from "../ui/Button";
@@ -24,9 +24,13 @@ export function FinishedFocusCard({ task, durationSeconds, isLogged }: FinishedF
   const duration = formatDuration(durationSeconds, t);
 
   function logProgress() {
-    return runAction((context) => addFocusLogEntry(context, task.id, durationSeconds), {
-      successMessage: t("focus.finished.loggedToast"),
-    });
+    const text = t("focus.finished.logText", { minutes: Math.round(durationSeconds / 60) });
+    return runAction(
+      (context) => addLogEntry(context, task.id, { type: "progress", text, links: [] }),
+      {
+        successMessage: t("focus.finished.loggedToast"),
+      },
+    );
   }
 
   return (

@@ -1,3 +1,4 @@
+import { useIsFocused } from "expo-router";
 import {
   createContext,
   use,
@@ -19,7 +20,7 @@ import { useBackButton } from "./useBackButton";
 // Sheets and dialogs are drawn in the app's own view tree. React Native's `Modal` is a view
 // controller on iOS, which cannot present a second one, and toasts would be hidden below it.
 
-type Layers = Record<string, ReactNode>;
+type Layers = Record<string, { content: ReactNode; isVisible: boolean }>;
 
 const SetLayersContext = createContext<Dispatch<SetStateAction<Layers>>>(() => {
   throw new Error("Overlay has no OverlayHost above it");
@@ -29,19 +30,20 @@ const SetLayersContext = createContext<Dispatch<SetStateAction<Layers>>>(() => {
 export function OverlayHost({ children }: { children: ReactNode }) {
   const [layers, setLayers] = useState<Layers>({});
   const entries = Object.entries(layers);
+  const topLayerId = entries.filter(([, layer]) => layer.isVisible).at(-1)?.[0];
 
   return (
     <SetLayersContext value={setLayers}>
-      <View collapsable={false} aria-hidden={entries.length > 0} style={layout.fill}>
+      <View collapsable={false} aria-hidden={topLayerId !== undefined} style={layout.fill}>
         {children}
       </View>
-      {entries.map(([layerId, content], index) => (
+      {entries.map(([layerId, { content, isVisible }]) => (
         <Animated.View
           key={layerId}
-          aria-hidden={index < entries.length - 1}
+          aria-hidden={layerId !== topLayerId}
           entering={FadeIn.duration(TRANSITION_DURATION_MS)}
           exiting={FadeOut.duration(TRANSITION_DURATION_MS)}
-          style={styles.layer}
+          style={[styles.layer, !isVisible && styles.hidden]}
         >
           {content}
         </Animated.View>
@@ -62,6 +64,8 @@ export function Overlay({ onClose, children }: OverlayProps) {
   const colors = useColors();
   const setLayers = use(SetLayersContext);
   const layerId = useId();
+  // A notification can open another screen. The overlay then waits, hidden, for its own.
+  const isVisible = useIsFocused();
 
   useLayoutEffect(() => {
     const content = (
@@ -75,8 +79,8 @@ export function Overlay({ onClose, children }: OverlayProps) {
         {children}
       </View>
     );
-    setLayers((layers) => ({ ...layers, [layerId]: content }));
-  }, [children, colors, layerId, onClose, setLayers, t]);
+    setLayers((layers) => ({ ...layers, [layerId]: { content, isVisible } }));
+  }, [children, colors, isVisible, layerId, onClose, setLayers, t]);
 
   useLayoutEffect(() => {
     Keyboard.dismiss();
@@ -88,4 +92,7 @@ export function Overlay({ onClose, children }: OverlayProps) {
   return null;
 }
 
-const styles = StyleSheet.create({ layer: { position: "absolute", inset: 0, overflow: "hidden" } });
+const styles = StyleSheet.create({
+  layer: { position: "absolute", inset: 0, overflow: "hidden" },
+  hidden: { display: "none" },
+});

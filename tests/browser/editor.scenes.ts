@@ -18,7 +18,7 @@ function fillSearch(page, text) {
 }
 
 async function closeSheet(page, t) {
-  await getControl(page, "button", t("common.close")).dispatchEvent("click");
+  await getControl(page, "button", t("common.close")).tap({ position: { x: 20, y: 20 } });
   await page.getByRole("dialog").waitFor({ state: "detached" });
 }
 
