@@ -1,9 +1,12 @@
+import { fetch } from "expo/fetch";
 import type { AppPlatform } from "../types/adapters";
+import { createModelClients } from "./assistant/createModelClients";
 import { cameraAdapter } from "./camera";
 import { CameraPreview } from "./CameraPreview";
 import { cryptoAdapter } from "./crypto";
 import { fileExchangeAdapter } from "./fileExchange";
 import { createFileSystemAdapter } from "./fileSystem";
+import { createNetworkAdapter } from "./network";
 import { createNotificationAdapter } from "./notifications";
 import { speechAdapter } from "./speech";
 import { secureStoreAdapter } from "./secureStore";
@@ -26,6 +29,8 @@ export function createNativePlatform(): AppPlatform {
       speech: speechAdapter,
       camera: cameraAdapter,
       textRecognition: textRecognitionAdapter,
+      network: createNetworkAdapter(),
+      modelClients: createModelClients(fetch),
     },
     views: { SystemTimePicker, CameraPreview },
   };

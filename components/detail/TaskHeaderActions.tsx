@@ -3,10 +3,12 @@ import Pencil from "lucide-react-native/icons/pencil";
 import Pin from "lucide-react-native/icons/pin";
 import PinOff from "lucide-react-native/icons/pin-off";
 import SkipForward from "lucide-react-native/icons/skip-forward";
+import Sparkles from "lucide-react-native/icons/sparkles";
 import Trash from "lucide-react-native/icons/trash";
 import Unlink from "lucide-react-native/icons/unlink";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
+import { openTaskSplit } from "../../hooks/assistant/assistantNavigation";
 import { goBack, openTaskEditor } from "../../hooks/navigation";
 import { useTaskActions } from "../../hooks/tasks/useTaskActions";
 import { useRunAction } from "../../hooks/useRunAction";
@@ -29,6 +31,7 @@ export function TaskHeaderActions({ task }: { task: Task }) {
       icon: task.isPinned ? PinOff : Pin,
       onPress: () => actions.togglePinned(task),
     },
+    { title: t("assistant.split.action"), icon: Sparkles, onPress: () => openTaskSplit(task.id) },
   ];
   if (isRepeatKind(task.scheduleKind) && effectiveDate) {
     menuItems.push({

@@ -2,6 +2,7 @@ import { router } from "expo-router";
 import CircleCheck from "lucide-react-native/icons/circle-check";
 import Plus from "lucide-react-native/icons/plus";
 import SearchX from "lucide-react-native/icons/search-x";
+import Sparkles from "lucide-react-native/icons/sparkles";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
@@ -18,6 +19,7 @@ import { CaptureBar } from "../capture/CaptureBar";
 import { QueryContent } from "../shared/QueryContent";
 import { Avatar } from "../ui/Avatar";
 import { Button } from "../ui/Button";
+import { IconButton } from "../ui/IconButton";
 import { StateMessage } from "../ui/StateMessage";
 import { layout } from "../ui/layout";
 import { Screen } from "../ui/Screen";
@@ -52,6 +54,11 @@ export function TasksScreen() {
           />
         ) : (
           <ScreenHeader title={t("tasks.title")} subtitle={formatDate(today, "weekdayMonthDay")}>
+            <IconButton
+              icon={Sparkles}
+              label={t("assistant.title")}
+              onPress={() => router.navigate("/assistant")}
+            />
             <Touchable
               aria-label={t("settings.title")}
               onPress={() => router.navigate("/settings")}

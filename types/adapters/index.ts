@@ -1,5 +1,6 @@
 import type { ComponentType } from "react";
 import type { TimeOfDay } from "../dates";
+import type { ModelClients, NetworkAdapter } from "./assistant";
 import type {
   CameraAdapter,
   CameraPreviewProps,
@@ -70,6 +71,8 @@ export interface Adapters {
   speech: SpeechAdapter;
   camera: CameraAdapter;
   textRecognition: TextRecognitionAdapter;
+  network: NetworkAdapter;
+  modelClients: ModelClients;
 }
 
 /** Native views, which an entry point passes in like the adapters. */

@@ -1,0 +1,126 @@
+import { ModelError } from "../../lib/assistant/ModelError";
+import type { ModelClient, ModelClients, ModelEndpoint } from "../../types/adapters/assistant";
+import { geminiProtocol } from "./gemini";
+import { ollamaProtocol } from "./ollama";
+import { openaiCompatibleProtocol } from "./openaiCompatible";
+import type { Protocol, ReplyChunk } from "./protocol";
+import { assertNoProviderError } from "./providerErrors";
+import { readPayloads } from "./readPayloads";
+
+interface HttpRequest {
+  url: string;
+  body?: string;
+  signal: AbortSignal;
+}
+
+type HttpResponse = Pick<Response, "ok" | "status" | "headers" | "body" | "text">;
+
+type FetchFunction = (
+  url: string,
+  options: Pick<RequestInit, "method" | "headers" | "redirect" | "credentials"> &
+    Omit<HttpRequest, "url">,
+) => Promise<HttpResponse>;
+
+const END_OF_STREAM_PAYLOAD = "[DONE]";
+
+/** Returns undefined for text that is not JSON, such as a proxy's error page. */
+function parseJson(text: string): unknown {
+  try {
+    return JSON.parse(text);
+  } catch {
+    return undefined;
+  }
+}
+
+function parsePayload<Result>(
+  payload: string,
+  { apiKey }: ModelEndpoint,
+  parseValue: (value: unknown) => Result,
+): Result {
+  const value = parseJson(payload);
+  assertNoProviderError(200, value, apiKey);
+  try {
+    return parseValue(value);
+  } catch (cause) {
+    throw new ModelError("wrongEndpoint", "The payload is not in the provider's format", { cause });
+  }
+}
+
+function createModelClient(protocol: Protocol, fetch: FetchFunction): ModelClient {
+  async function sendRequest({ apiKey }: ModelEndpoint, { url, body, signal }: HttpRequest) {
+    const response = await fetch(url, {
+      method: body ? "POST" : "GET",
+      headers: {
+        ...(body && { "Content-Type": "application/json" }),
+        ...(apiKey && protocol.buildKeyHeaders(apiKey)),
+      },
+      body,
+      signal,
+      // Following a redirect would hand the tasks and the key to another host.
+      redirect: "manual",
+      credentials: "omit",
+    }).catch((cause: unknown) => {
+      throw new ModelError("unreachable", `The request to ${url} failed`, { cause });
+    });
+    if (!response.ok) {
+      const errorText = await response.text().catch(() => "");
+      assertNoProviderError(response.status, parseJson(errorText), apiKey);
+    }
+    return response;
+  }
+
+  async function* readChunks(endpoint: ModelEndpoint, response: HttpResponse) {
+    // A server that does not stream events answers with one JSON value, or with a web page.
+    const isSingleValue =
+      protocol.streamFormat === "sse" &&
+      /json|html/.test(response.headers.get("content-type") ?? "");
+    try {
+      const payloads =
+        isSingleValue || !response.body
+          ? [await response.text()]
+          : readPayloads(response.body, protocol.streamFormat);
+      for await (const payload of payloads) {
+        yield payload === END_OF_STREAM_PAYLOAD
+          ? ({ text: "", hasReasoning: false, outcome: "complete" } satisfies ReplyChunk)
+          : parsePayload(payload, endpoint, protocol.parseChunk);
+      }
+    } catch (cause) {
+      if (cause instanceof ModelError) throw cause;
+      throw new ModelError("cutOff", "Reading the response body failed", { cause });
+    }
+  }
+
+  const buildRequest: ModelClient["buildRequest"] = ({ baseUrl, model }, prompt) => ({
+    url: baseUrl + protocol.getChatPath(model),
+    body: JSON.stringify(protocol.buildChatBody(model, prompt)),
+  });
+
+  return {
+    buildRequest,
+    async streamReply(connection, prompt, { signal, onOutput }) {
+      const response = await sendRequest(connection, {
+        ...buildRequest(connection, prompt),
+        signal,
+      });
+      for await (const { text, hasReasoning, outcome } of readChunks(connection, response)) {
+        if (text || hasReasoning) onOutput(text);
+        if (outcome === "complete") return;
+        if (outcome) throw new ModelError(outcome, `The reply ended with outcome ${outcome}`);
+      }
+      throw new ModelError("cutOff", "The stream ended before its final chunk");
+    },
+    async listModels(endpoint, signal) {
+      const url = endpoint.baseUrl + protocol.modelListPath;
+      const response = await sendRequest(endpoint, { url, signal });
+      return parsePayload(await response.text(), endpoint, protocol.parseModelList);
+    },
+  };
+}
+
+export function createModelClients(fetch: FetchFunction): ModelClients {
+  return {
+    gemini: createModelClient(geminiProtocol, fetch),
+    openaiCompatible: createModelClient(openaiCompatibleProtocol, fetch),
+    ollama: createModelClient(ollamaProtocol, fetch),
+  };
+}

@@ -1,0 +1,1 @@
+export { AssistantSettingsScreen as default } from "../../../components/assistant/AssistantSettingsScreen";

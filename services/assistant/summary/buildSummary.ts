@@ -1,0 +1,128 @@
+import { sql } from "kysely";
+import { formatSummary, type Summary } from "../../../lib/assistant/formatSummary";
+import { parseQuestion, type QuestionScope } from "../../../lib/assistant/parseQuestion";
+import { getReportPeriod, getUnitPeriod } from "../../../lib/assistant/periods";
+import { countDaysBetween, getWeekday } from "../../../lib/dates/calendarDate";
+import type { ChatRequest, Period } from "../../../types/assistant";
+import type { ServiceContext } from "../../context";
+import { toSqlList } from "../../database/statements";
+import { getTaskRow } from "../../tasks/taskRows";
+import { buildIsBlockedSql, IS_COMPLETED_SQL, IS_OPEN_SQL } from "../../tasks/taskSql";
+import { loadTimeReference } from "../../tasks/timeReference";
+import { listFocusedTasks, listLogEntries } from "./activityLists";
+import { countByDay, countTasks, sumFocusTime } from "./counts";
+import { describeTasksInDetail, findMatchingTasks, listTasks } from "./taskLists";
+import {
+  buildCompletedSet,
+  buildIsInPeriodSql,
+  buildOverdueSet,
+  buildTaskSet,
+  loadScheduledSets,
+  type SummaryContext,
+} from "./taskSets";
+
+const WEEKDAY_NAMES = "Sunday Monday Tuesday Wednesday Thursday Friday Saturday".split(" ");
+/** Counts by day are sent if all periods together are no longer than this. */
+const MAX_ITEMIZED_DAY_COUNT = 31;
+const MAX_MATCH_NOTE_LENGTH = 160;
+const MAX_SPLIT_NOTE_LENGTH = 1500;
+
+async function summarizePeriod(context: SummaryContext, period: Period, keywords: string[]) {
+  const completedSet = buildCompletedSet(context, period);
+  const scheduledSets = await loadScheduledSets(context, period);
+  const dates = `from ${period.fromDate} to ${period.toDate}`;
+  return {
+    counts: {
+      ...period,
+      completed: await countTasks(context, completedSet, keywords),
+      due: await countTasks(context, scheduledSets.due, keywords),
+      dueAndStillOpen: await countTasks(context, scheduledSets.stillOpen, keywords),
+      missedRepeats: await countTasks(context, scheduledSets.missed, keywords),
+      ...(await sumFocusTime(context, period)),
+    },
+    lists: [
+      await listTasks(context, `Tasks completed ${dates}`, completedSet),
+      await listTasks(context, `Open tasks due ${dates}`, scheduledSets.stillOpen),
+      await listLogEntries(context, `Log entries ${dates}`, buildIsInPeriodSql("at", period)),
+      await listFocusedTasks(context, `Tasks by focus time ${dates}`, period),
+    ],
+  };
+}
+
+async function countTotals(context: SummaryContext, keywords: string[]) {
+  const isBlocked = sql`${IS_OPEN_SQL} and ${buildIsBlockedSql(context.time)}`;
+  return {
+    open: await countTasks(context, buildTaskSet(context, IS_OPEN_SQL), keywords),
+    overdue: await countTasks(context, buildOverdueSet(context), keywords),
+    blocked: await countTasks(context, buildTaskSet(context, isBlocked), []),
+    done: await countTasks(context, buildTaskSet(context, IS_COMPLETED_SQL), keywords),
+    ...(await sumFocusTime(context)),
+  };
+}
+
+async function listMatches(context: SummaryContext, scope: QuestionScope) {
+  const { taskIds, totalCount } = await findMatchingTasks(context, scope);
+  if (totalCount === 0) return [];
+  const items = await describeTasksInDetail(context, taskIds, MAX_MATCH_NOTE_LENGTH);
+  const isOfMatch = sql`taskId in ${toSqlList(taskIds)}`;
+  return [
+    { name: "Tasks that may match the question, best first", totalCount, items },
+    await listLogEntries(context, "Log entries of the best matches", isOfMatch),
+  ];
+}
+
+async function summarizeScope(context: SummaryContext, scope: QuestionScope) {
+  const lists = [
+    ...(await listMatches(context, scope)),
+    await listTasks(context, "Overdue tasks", buildOverdueSet(context)),
+  ];
+  const dayCount = scope.periods.reduce(
+    (sum, { fromDate, toDate }) => sum + countDaysBetween(fromDate, toDate) + 1,
+    0,
+  );
+  const periods = [];
+  for (const period of scope.periods) {
+    const summary = await summarizePeriod(context, period, scope.keywords);
+    const isItemized = dayCount <= MAX_ITEMIZED_DAY_COUNT && period.fromDate < period.toDate;
+    periods.push({ ...summary.counts, ...(isItemized && (await countByDay(context, period))) });
+    lists.push(...summary.lists);
+  }
+  return { facts: { totals: await countTotals(context, scope.keywords), periods }, lists };
+}
+
+async function summarizeTask(context: SummaryContext, taskId: string) {
+  await getTaskRow(context, taskId);
+  const items = await describeTasksInDetail(context, [taskId], MAX_SPLIT_NOTE_LENGTH);
+  const subtaskSet = buildTaskSet(context, sql`parentId = ${taskId} and deletedAt is null`);
+  const subtaskList = await listTasks(context, "Its existing subtasks", subtaskSet);
+  return { facts: {}, lists: [{ name: "The task to split", totalCount: 1, items }, subtaskList] };
+}
+
+/**
+ * A question that names no period keeps that of the latest earlier request that did, as in "And how
+ * many of those were for work?". With none, it gets today and this week.
+ */
+function resolveScope(requests: Pick<ChatRequest, "kind" | "text">[], today: string) {
+  const scopes = requests.map(({ kind, text }): QuestionScope => {
+    if (kind === "question" || kind === "split") return parseQuestion(text, today);
+    return { periods: [getReportPeriod(kind, today)], keywords: [], fragments: [] };
+  });
+  const defaultPeriods = [getUnitPeriod(today, "day"), getUnitPeriod(today, "week")];
+  const periods = scopes.find((scope) => scope.periods.length > 0)?.periods ?? defaultPeriods;
+  return { keywords: [], fragments: [], ...scopes[0], periods };
+}
+
+/** Compiles the data that is sent with `request`. `earlierRequests` has the latest first. */
+export async function buildSummary(
+  serviceContext: ServiceContext,
+  request: ChatRequest,
+  earlierRequests: Pick<ChatRequest, "kind" | "text">[] = [],
+): Promise<Summary> {
+  const context = { ...serviceContext, time: await loadTimeReference(serviceContext) };
+  const { today } = context.time;
+  const { facts, lists } =
+    request.kind === "split"
+      ? await summarizeTask(context, request.taskId)
+      : await summarizeScope(context, resolveScope([request, ...earlierRequests], today));
+  return formatSummary({ today, weekday: WEEKDAY_NAMES[getWeekday(today)], ...facts }, lists);
+}

@@ -1,0 +1,100 @@
+import { sql } from "kysely";
+import { addDays, countDaysBetween } from "../../../lib/dates/calendarDate";
+import { getDayStartInstant } from "../../../lib/dates/localTime";
+import type { Period } from "../../../types/assistant";
+import { CATEGORIES, PRIORITIES } from "../../../types/tasks";
+import type { ServiceContext } from "../../context";
+import { buildFilterSql, IS_COMPLETED_SQL } from "../../tasks/taskSql";
+import {
+  buildCompletedOccurrencesSql,
+  buildIsInPeriodSql,
+  type SummaryContext,
+  type TaskSet,
+} from "./taskSets";
+
+/** The conditions that every set is counted under, by the name that the model reads. */
+const ATTRIBUTE_CONDITIONS = [
+  ...PRIORITIES.map((priority) => [`${priority} priority`, sql`priority = ${priority}`] as const),
+  ...CATEGORIES.flatMap((category) => [
+    [category, sql`category = ${category}`] as const,
+    [`high priority ${category}`, sql`category = ${category} and priority = 'high'`] as const,
+  ]),
+];
+
+/** Counts `taskSet` in total, by priority, by category and by keyword. Zeros are left out. */
+export async function countTasks(
+  { database, accountId, time }: SummaryContext,
+  taskSet: TaskSet,
+  keywords: string[],
+): Promise<Record<string, number>> {
+  const getMatchColumn = (index: number) => sql.id(`match${index}`);
+  const matchColumns = keywords.map(
+    (searchText, index) =>
+      sql`, (${buildFilterSql(accountId, { searchText }, time)}) as ${getMatchColumn(index)}`,
+  );
+  const groupColumns = [
+    sql`category, priority`,
+    ...keywords.map((_, index) => getMatchColumn(index)),
+  ];
+  const groups = taskSet.map(
+    ({ clauses, weight }) => sql`select sum(${weight}) as weight, category, priority
+      ${sql.join(matchColumns, sql``)} ${clauses} group by ${sql.join(groupColumns)}`,
+  );
+  const conditions = [
+    ["total", sql`true`] as const,
+    ...ATTRIBUTE_CONDITIONS,
+    ...keywords.map((word, index) => [`containing '${word}'`, getMatchColumn(index)] as const),
+  ];
+  const sums = conditions.map(([, condition]) => sql`sum(weight) filter (where ${condition})`);
+
+  const { rows } = await sql<{ counts: string }>`
+    select json_array(${sql.join(sums)}) as counts from (${sql.join(groups, sql` union all `)})
+  `.execute(database);
+  const counts = JSON.parse(rows[0]?.counts ?? "[]") as (number | null)[];
+  const entries = conditions.map(([name], index) => [name, counts[index] ?? 0] as const);
+  return { total: 0, ...Object.fromEntries(entries.filter(([, count]) => count > 0)) };
+}
+
+/** Matches the sessions that count toward focus time, in `period` or at any time. */
+export function buildIsCountedFocusSql({ accountId }: ServiceContext, period?: Period) {
+  return sql<boolean>`focusSessions.accountId = ${accountId} and kind = 'focus' and completed = 1
+    and ${period ? buildIsInPeriodSql("startedAt", period) : sql`true`}`;
+}
+
+export const FOCUS_MINUTES_SQL = sql<number>`coalesce(sum(durationSeconds), 0) / 60`;
+
+export function sumFocusTime(context: ServiceContext, period?: Period) {
+  return context.database
+    .selectFrom("focusSessions")
+    .select([FOCUS_MINUTES_SQL.as("focusMinutes"), sql<number>`count(*)`.as("focusSessionCount")])
+    .where(buildIsCountedFocusSql(context, period))
+    .executeTakeFirstOrThrow();
+}
+
+/** Returns the completions and the focus time of each local day in `period` that has any. */
+export async function countByDay(context: ServiceContext, { fromDate, toDate }: Period) {
+  const days = Array.from({ length: countDaysBetween(fromDate, toDate) + 1 }, (_, index) => {
+    const date = addDays(fromDate, index);
+    return [date, getDayStartInstant(date), getDayStartInstant(addDays(date, 1))];
+  });
+  const buildIsOnDaySql = (column: string) =>
+    sql`${sql.ref(column)} >= day.value ->> 1 and ${sql.ref(column)} < day.value ->> 2`;
+
+  const { rows } = await sql<{ date: string; completedCount: number; focusMinutes: number }>`
+    select day.value ->> 0 as date,
+      (select count(*) from tasks where accountId = ${context.accountId}
+        and ${IS_COMPLETED_SQL} and ${buildIsOnDaySql("completedAt")})
+      + (select count(*) ${buildCompletedOccurrencesSql(context)}
+        and ${buildIsOnDaySql("occurrences.completedAt")}) as completedCount,
+      (select ${FOCUS_MINUTES_SQL} from focusSessions
+        where ${buildIsCountedFocusSql(context)} and ${buildIsOnDaySql("startedAt")}) as focusMinutes
+    from json_each(${JSON.stringify(days)}) as day
+  `.execute(context.database);
+
+  const indexByDate = (column: "completedCount" | "focusMinutes") =>
+    Object.fromEntries(rows.filter((row) => row[column] > 0).map((row) => [row.date, row[column]]));
+  return {
+    completedByDay: indexByDate("completedCount"),
+    focusMinutesByDay: indexByDate("focusMinutes"),
+  };
+}
