@@ -74,6 +74,7 @@ function createModelClient(protocol: Protocol, fetch: FetchFunction): ModelClien
     const isSingleValue =
       protocol.streamFormat === "sse" &&
       /json|html/.test(response.headers.get("content-type") ?? "");
+    let hasChunks = false;
     try {
       const payloads =
         isSingleValue || !response.body
@@ -83,9 +84,13 @@ function createModelClient(protocol: Protocol, fetch: FetchFunction): ModelClien
         yield payload === END_OF_STREAM_PAYLOAD
           ? ({ text: "", hasReasoning: false, outcome: "complete" } satisfies ReplyChunk)
           : parsePayload(payload, endpoint, protocol.parseChunk);
+        hasChunks = true;
       }
     } catch (cause) {
-      if (cause instanceof ModelError) throw cause;
+      // After a valid chunk, a malformed payload is a truncated one.
+      const isTruncated =
+        hasChunks && cause instanceof ModelError && cause.kind === "wrongEndpoint";
+      if (cause instanceof ModelError && !isTruncated) throw cause;
       throw new ModelError("cutOff", "Reading the response body failed", { cause });
     }
   }

@@ -6,6 +6,7 @@ import { useTranslation } from "react-i18next";
 import { usePlatform } from "../../contexts/PlatformContext";
 import { useAssistantConfig } from "../../hooks/assistant/assistantQueries";
 import { goBack } from "../../hooks/navigation";
+import type { AssistantConfig } from "../../services/assistant/config";
 import { QueryContent } from "../shared/QueryContent";
 import { IconButton } from "../ui/IconButton";
 import { Screen } from "../ui/Screen";
@@ -23,11 +24,17 @@ export function AssistantScreen() {
   const configQuery = useAssistantConfig();
   const config = configQuery.data?.confirmedOrigin ? configQuery.data : undefined;
 
+  /** "OpenAI-compatible" names no provider, and would leave no room for the model. */
+  function describeModel({ providerType, model }: AssistantConfig): string {
+    if (providerType === "openaiCompatible") return model;
+    return `${t(`assistant.providers.${providerType}`)} · ${model}`;
+  }
+
   return (
     <Screen>
       <ScreenHeader
         title={t("assistant.title")}
-        subtitle={config && `${t(`assistant.providers.${config.providerType}`)} · ${config.model}`}
+        subtitle={config && describeModel(config)}
         onBack={goBack}
       >
         <IconButton

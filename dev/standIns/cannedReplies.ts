@@ -45,7 +45,7 @@ export function writeCannedReply({ instructions, messages }: ModelPrompt): strin
 
   const { completed, dueAndStillOpen, focusMinutes } = period;
   const overview = localize(
-    `You completed **${completed.total}** and focused for **${focusMinutes} minutes**, with **${dueAndStillOpen.total}** still to do and **${summary.totals.overdue.total}** overdue.`,
+    `You completed **${completed.total} ${completed.total === 1 ? "task" : "tasks"}** and focused for **${focusMinutes} minutes**, with **${dueAndStillOpen.total}** still to do and **${summary.totals.overdue.total}** overdue.`,
     `已完成 **${completed.total}** 项，专注 **${focusMinutes}** 分钟；还有 **${dueAndStillOpen.total}** 项待办，**${summary.totals.overdue.total}** 项逾期。`,
   );
   const details = instructions.includes("Write the user's report")

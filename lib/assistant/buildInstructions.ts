@@ -9,7 +9,8 @@ const ROLE =
 
 const DATA_RULES = [
   "Use only this data, and say so if it does not hold the answer.",
-  'The numbers in "totals" and "periods" are exact, and a count that is left out is 0. Quote them, and never count list items yourself.',
+  'The numbers in "totals" and "periods" are exact. Quote them, and never count list items yourself.',
+  "Each count is given by priority, by category, for high priority in each category, and for words of the question. Among these, one that is left out is 0.",
   '"totals" describes all tasks as of now. In a period, "completed" was finished in it, "due" is scheduled in it, and each occurrence of a repeating task counts once.',
   'A list with "isPartial":true shows only some of its "totalCount" items. Say so when you list them.',
   "Write brief Markdown without tables, and never mention JSON or its field names.",

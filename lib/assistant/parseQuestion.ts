@@ -12,8 +12,10 @@ const MAX_FRAGMENT_COUNT = 8;
 /** Future occurrences are computed one by one, so a period reaches no further ahead than this. */
 const MAX_FUTURE_DAY_COUNT = 365;
 
-const PAST_PATTERN = /\b(did|was|were|finished|completed|done|spent|since|last)\b|了|以来|至今/;
+const PAST_PATTERN =
+  /\b(did|was|were|spent|since|last|(?<!\b(be|get) )(finished|completed|done))\b|了|以来|至今/;
 const RANGE_CONNECTOR_PATTERN = /^\s*(to|through|until|till|[-–~到至])\s*$/;
+const COMPARISON_PATTERN = /\bcompare\b(?!.*\bfrom\b)/;
 const WORD_PATTERN = /[\u3400-\u9fff]{2,8}|[a-z\d\u00c0-\u052f]{2,24}/g;
 const ATTRIBUTE_PATTERNS: Record<Category | Priority, RegExp> = {
   work: /\bwork\b(?! on)|工作(?!日)/,
@@ -63,8 +65,9 @@ function joinRanges(text: string, matches: PeriodMatch[], today: CalendarDate): 
     const textBefore = text.slice(previous?.end ?? 0, match.start);
     const textAfter = text.slice(match.end);
     const isBetween = textBefore === " and " && text.slice(0, previous?.start).endsWith("between ");
+    const isConnected = RANGE_CONNECTOR_PATTERN.test(textBefore) && !COMPARISON_PATTERN.test(text);
 
-    if (previous && (isBetween || RANGE_CONNECTOR_PATTERN.test(textBefore))) {
+    if (previous && (isBetween || isConnected)) {
       // On a Tuesday, "Monday to Friday" resolves to next Monday and this Friday.
       if (previous.fromDate > match.toDate) previous.fromDate = addDays(previous.fromDate, -7);
       Object.assign(previous, { toDate: match.toDate, end: match.end });

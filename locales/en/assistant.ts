@@ -41,7 +41,7 @@ export const assistant = {
     sharedCount_other: "{{count}} tasks shared",
     action: "See what was sent",
     title: "What was sent",
-    subtitle: "Besides your key, if you saved one, nothing else left this phone.",
+    subtitle: "Nothing else left this phone, apart from your key.",
     formatted: "Formatted",
     exact: "Exact text",
   },
@@ -88,7 +88,7 @@ export const assistant = {
     keyOptional: "Not needed on your own network",
     keyPlaceholder: "Paste your key",
     keySaved: "Saved. Type to replace it",
-    keyHint: "Kept in this phone’s secure storage and left out of backups.",
+    keyHint: "Kept in secure storage and left out of backups.",
     keyOtherOrigin: "Your saved key is for {{origin}} and won’t be sent to another address.",
     showKey: "Show key",
     hideKey: "Hide key",
@@ -124,13 +124,13 @@ export const assistant = {
     },
     offline: {
       title: "No connection – assistant needs network",
-      hint: "Turn on Wi-Fi or mobile data. Nothing was sent.",
+      hint: "Turn on Wi-Fi or mobile data, then retry.",
     },
     timeout: {
       title: "Model didn't respond",
       hint: "Nothing arrived for 60 seconds. The model may be busy or still loading.",
     },
-    keyRejected: { title: "Key rejected", hint: "Check that the API key is complete and active." },
+    keyRejected: { title: "Key rejected", hint: "Check that it’s complete and still active." },
     unreachable: {
       title: "Can’t reach the endpoint",
       hint: "Check the address. For your own computer, join the same Wi-Fi and allow Daylace to use the local network.",

@@ -120,7 +120,7 @@ export const assistant: Translation<Messages["assistant"]> = {
     },
     offline: {
       title: "没有网络连接，助手需要联网",
-      hint: "请打开 Wi-Fi 或移动数据。未发送任何内容。",
+      hint: "请打开 Wi-Fi 或移动数据后重试。",
     },
     timeout: { title: "模型没有响应", hint: "60 秒内没有收到内容，模型可能正忙或仍在加载。" },
     keyRejected: { title: "密钥被拒绝", hint: "请检查 API 密钥是否完整、有效。" },

@@ -4,6 +4,7 @@ import { parseQuestion, type QuestionScope } from "../../../lib/assistant/parseQ
 import { getReportPeriod, getUnitPeriod } from "../../../lib/assistant/periods";
 import { countDaysBetween, getWeekday } from "../../../lib/dates/calendarDate";
 import type { ChatRequest, Period } from "../../../types/assistant";
+import type { CalendarDate } from "../../../types/dates";
 import type { ServiceContext } from "../../context";
 import { toSqlList } from "../../database/statements";
 import { getTaskRow } from "../../tasks/taskRows";
@@ -13,6 +14,7 @@ import { listFocusedTasks, listLogEntries } from "./activityLists";
 import { countByDay, countTasks, sumFocusTime } from "./counts";
 import { describeTasksInDetail, findMatchingTasks, listTasks } from "./taskLists";
 import {
+  buildCompletedOccurrencesSql,
   buildCompletedSet,
   buildIsInPeriodSql,
   buildOverdueSet,
@@ -51,11 +53,15 @@ async function summarizePeriod(context: SummaryContext, period: Period, keywords
 
 async function countTotals(context: SummaryContext, keywords: string[]) {
   const isBlocked = sql`${IS_OPEN_SQL} and ${buildIsBlockedSql(context.time)}`;
+  const completedOccurrenceSet = [
+    { clauses: buildCompletedOccurrencesSql(context), weight: sql`1` },
+  ];
   return {
     open: await countTasks(context, buildTaskSet(context, IS_OPEN_SQL), keywords),
     overdue: await countTasks(context, buildOverdueSet(context), keywords),
-    blocked: await countTasks(context, buildTaskSet(context, isBlocked), []),
-    done: await countTasks(context, buildTaskSet(context, IS_COMPLETED_SQL), keywords),
+    blocked: await countTasks(context, buildTaskSet(context, isBlocked), keywords),
+    completedTasks: await countTasks(context, buildTaskSet(context, IS_COMPLETED_SQL), keywords),
+    completedRepeats: await countTasks(context, completedOccurrenceSet, keywords),
     ...(await sumFocusTime(context)),
   };
 }
@@ -102,7 +108,7 @@ async function summarizeTask(context: SummaryContext, taskId: string) {
  * A question that names no period keeps that of the latest earlier request that did, as in "And how
  * many of those were for work?". With none, it gets today and this week.
  */
-function resolveScope(requests: Pick<ChatRequest, "kind" | "text">[], today: string) {
+function resolveScope(requests: Pick<ChatRequest, "kind" | "text">[], today: CalendarDate) {
   const scopes = requests.map(({ kind, text }): QuestionScope => {
     if (kind === "question" || kind === "split") return parseQuestion(text, today);
     return { periods: [getReportPeriod(kind, today)], keywords: [], fragments: [] };

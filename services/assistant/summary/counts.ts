@@ -61,7 +61,7 @@ export function buildIsCountedFocusSql({ accountId }: ServiceContext, period?: P
     and ${period ? buildIsInPeriodSql("startedAt", period) : sql`true`}`;
 }
 
-export const FOCUS_MINUTES_SQL = sql<number>`coalesce(sum(durationSeconds), 0) / 60`;
+export const FOCUS_MINUTES_SQL = sql<number>`round(total(durationSeconds) / 60)`;
 
 export function sumFocusTime(context: ServiceContext, period?: Period) {
   return context.database
