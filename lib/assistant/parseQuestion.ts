@@ -6,7 +6,7 @@ import { normalizeText } from "../text";
 import { PERIOD_RULES } from "./periodRules";
 import { CHINESE_STOP_WORD_PATTERN, ENGLISH_STOP_WORDS } from "./stopWords";
 
-const MAX_PERIOD_COUNT = 3;
+export const MAX_PERIOD_COUNT = 3;
 const MAX_KEYWORD_COUNT = 4;
 const MAX_FRAGMENT_COUNT = 8;
 /** Future occurrences are computed one by one, so a period reaches no further ahead than this. */

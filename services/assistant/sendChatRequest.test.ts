@@ -73,6 +73,16 @@ test("a follow-up question keeps the period of the earlier one", async () => {
   expect(standIns.model.requests[1].body).toContain("2026-12-01");
 });
 
+test("a follow-up question with no period also gets today's tasks", async () => {
+  const { context, standIns } = await createConfiguredAccount();
+  await addTask(context, "Draft slides");
+
+  await sendMessage(context, "What did I finish last month?");
+  await sendMessage(context, "What should I do now?");
+
+  expect(standIns.model.requests[1].body).toContain("Draft slides");
+});
+
 test("earlier turns do not resend a task that was deleted since", async () => {
   const { context, standIns } = await createConfiguredAccount();
   const taskId = await addTask(context, "Surprise party", { scheduleKind: null });

@@ -1,10 +1,9 @@
 import { sql } from "kysely";
 import { formatSummary, type Summary } from "../../../lib/assistant/formatSummary";
-import { parseQuestion, type QuestionScope } from "../../../lib/assistant/parseQuestion";
-import { getReportPeriod, getUnitPeriod } from "../../../lib/assistant/periods";
+import type { QuestionScope } from "../../../lib/assistant/parseQuestion";
+import { resolveScope } from "../../../lib/assistant/resolveScope";
 import { countDaysBetween, getWeekday } from "../../../lib/dates/calendarDate";
 import type { ChatRequest, Period } from "../../../types/assistant";
-import type { CalendarDate } from "../../../types/dates";
 import type { ServiceContext } from "../../context";
 import { toSqlList } from "../../database/statements";
 import { getTaskRow } from "../../tasks/taskRows";
@@ -104,20 +103,6 @@ async function summarizeTask(context: SummaryContext, taskId: string) {
   return { facts: {}, lists: [{ name: "The task to split", totalCount: 1, items }, subtaskList] };
 }
 
-/**
- * A question that names no period keeps that of the latest earlier request that did, as in "And how
- * many of those were for work?". With none, it gets today and this week.
- */
-function resolveScope(requests: Pick<ChatRequest, "kind" | "text">[], today: CalendarDate) {
-  const scopes = requests.map(({ kind, text }): QuestionScope => {
-    if (kind === "question" || kind === "split") return parseQuestion(text, today);
-    return { periods: [getReportPeriod(kind, today)], keywords: [], fragments: [] };
-  });
-  const defaultPeriods = [getUnitPeriod(today, "day"), getUnitPeriod(today, "week")];
-  const periods = scopes.find((scope) => scope.periods.length > 0)?.periods ?? defaultPeriods;
-  return { keywords: [], fragments: [], ...scopes[0], periods };
-}
-
 /** Compiles the data that is sent with `request`. `earlierRequests` has the latest first. */
 export async function buildSummary(
   serviceContext: ServiceContext,
@@ -129,6 +114,6 @@ export async function buildSummary(
   const { facts, lists } =
     request.kind === "split"
       ? await summarizeTask(context, request.taskId)
-      : await summarizeScope(context, resolveScope([request, ...earlierRequests], today));
+      : await summarizeScope(context, resolveScope(request, earlierRequests, today));
   return formatSummary({ today, weekday: WEEKDAY_NAMES[getWeekday(today)], ...facts }, lists);
 }
