@@ -8,6 +8,8 @@ const ES_MODULE_PACKAGES = [
   "lucide-react-native",
   "kysely",
   "d3-",
+  "markdown-it-cjk-friendly",
+  "get-east-asian-width",
 ];
 
 const sharedOptions = {

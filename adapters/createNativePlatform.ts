@@ -3,6 +3,7 @@ import type { AppPlatform } from "../types/adapters";
 import { createModelClients } from "./assistant/createModelClients";
 import { cameraAdapter } from "./camera";
 import { CameraPreview } from "./CameraPreview";
+import { createClockAdapter } from "./clock";
 import { cryptoAdapter } from "./crypto";
 import { fileExchangeAdapter } from "./fileExchange";
 import { createFileSystemAdapter } from "./fileSystem";
@@ -19,7 +20,7 @@ export function createNativePlatform(): AppPlatform {
   return {
     adapters: {
       sqlite: sqliteAdapter,
-      clock: { getNow: () => new Date() },
+      clock: createClockAdapter(),
       crypto: cryptoAdapter,
       secureStore: secureStoreAdapter,
       system: systemAdapter,

@@ -1,4 +1,5 @@
 import MarkdownIt, { type StateCore, type StateInline } from "markdown-it";
+import cjkFriendly from "markdown-it-cjk-friendly";
 import { matchNoteToken } from "./tokenSyntax";
 
 /** The characters at which markdown-it's own inline rules start, and the full-width triggers. */
@@ -86,6 +87,8 @@ function flattenInlineBlocks({ tokens }: StateCore): boolean {
 /** Returns the one tokenizer of notes, which serves both rendering and relations. */
 export function createMarkdownParser({ shouldLinkUrls }: { shouldLinkUrls: boolean }): MarkdownIt {
   const parser = new MarkdownIt({ linkify: shouldLinkUrls });
+  // CommonMark does not close emphasis between Chinese punctuation and a Chinese character.
+  parser.use(cjkFriendly);
   // Without this, a file name such as `notes.md` would be a link.
   parser.linkify.set({ fuzzyLink: false });
   parser.inline.ruler.at("text", readPlainText);
