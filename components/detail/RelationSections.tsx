@@ -1,9 +1,11 @@
 import Plus from "lucide-react-native/icons/plus";
+import Waypoints from "lucide-react-native/icons/waypoints";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { PAGE_SIZE } from "../../constants/limits";
 import { INITIAL_SECTION_ROW_COUNT, useTaskRelations } from "../../hooks/editor/noteQueries";
+import { openTaskInGraph } from "../../hooks/graph/graphNavigation";
 import type { RelationDirection } from "../../services/editor/taskRelations";
 import { ListCard } from "../ui/Card";
 import { ListRow } from "../ui/ListRow";
@@ -71,6 +73,13 @@ export function RelationSections({ taskId }: { taskId: string }) {
             titleColor="hint"
             title={t("detail.addRelation")}
             onPress={() => setIsAdding(true)}
+          />
+          <ListRow
+            hasChevron
+            icon={Waypoints}
+            iconColor="accent"
+            title={t("graph.showInGraph")}
+            onPress={() => openTaskInGraph(taskId)}
           />
         </ListCard>
       </View>

@@ -1,0 +1,1 @@
+export { GraphScreen as default } from "../../../components/graph/GraphScreen";

@@ -1,0 +1,104 @@
+import Calendar from "lucide-react-native/icons/calendar";
+import Hash from "lucide-react-native/icons/hash";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
+import { SPACING } from "../../constants/design/tokens";
+import { useDates } from "../../contexts/DateContext";
+import { useTaskSearch } from "../../hooks/tasks/taskQueries";
+import { getNodeLabel } from "../../lib/graph/descriptions";
+import { toTaskNode } from "../../lib/graph/nodes";
+import { describeSchedule } from "../../lib/tasks/describeSchedule";
+import { normalizeText } from "../../lib/text";
+import type { GraphNode } from "../../types/graph";
+import type { TaskSummary } from "../../types/tasks";
+import { CompactTaskRow } from "../shared/CompactTaskRow";
+import { QueryContent } from "../shared/QueryContent";
+import { DividedList } from "../ui/Card";
+import { ListRow } from "../ui/ListRow";
+import { SearchField } from "../ui/SearchField";
+import { Sheet } from "../ui/Sheet";
+import { Text } from "../ui/Text";
+
+const MAX_TAG_AND_DATE_COUNT = 5;
+
+interface NodePickerSheetProps {
+  title: string;
+  /** Its tags and dates are searched. Tasks are searched in the whole account. */
+  graphNodes: GraphNode[];
+  excludedNodeId?: string;
+  onPickNode: (node: GraphNode) => void;
+  onClose: () => void;
+}
+
+export function NodePickerSheet({
+  graphNodes,
+  excludedNodeId,
+  onPickNode,
+  ...sheetProps
+}: NodePickerSheetProps) {
+  const { t } = useTranslation();
+  const dates = useDates();
+  const [searchText, setSearchText] = useState("");
+  const taskQuery = useTaskSearch({
+    searchText,
+    excludedTaskIds: excludedNodeId ? [excludedNodeId] : [],
+  });
+  const phrase = normalizeText(searchText).trim();
+  const tagAndDateNodes = graphNodes
+    .filter(
+      (node) =>
+        phrase && node.kind !== "task" && normalizeText(getNodeLabel(node, dates)).includes(phrase),
+    )
+    .slice(0, MAX_TAG_AND_DATE_COUNT);
+
+  function renderResults(tasks: TaskSummary[]) {
+    if (tasks.length + tagAndDateNodes.length === 0) {
+      return (
+        <Text color="hint" style={styles.emptyMessage}>
+          {t(phrase ? "tasks.picker.noResults" : "tasks.picker.empty")}
+        </Text>
+      );
+    }
+    return (
+      <DividedList>
+        {tagAndDateNodes.map((node) => (
+          <ListRow
+            key={node.id}
+            icon={node.kind === "tag" ? Hash : Calendar}
+            iconColor="hint"
+            title={node.kind === "tag" ? node.name : getNodeLabel(node, dates)}
+            onPress={() => onPickNode(node)}
+          />
+        ))}
+        {tasks.map((task) => (
+          <CompactTaskRow
+            key={task.id}
+            task={task}
+            subtitle={describeSchedule(task, t, dates)}
+            onPress={() => onPickNode(toTaskNode(task))}
+          />
+        ))}
+      </DividedList>
+    );
+  }
+
+  return (
+    <Sheet
+      {...sheetProps}
+      isFullHeight
+      header={
+        <SearchField
+          autoFocus
+          label={t("graph.searchPlaceholder")}
+          searchText={searchText}
+          onChangeText={setSearchText}
+        />
+      }
+    >
+      <QueryContent query={taskQuery}>{renderResults}</QueryContent>
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({ emptyMessage: { padding: SPACING.xl, textAlign: "center" } });

@@ -1,0 +1,35 @@
+import { dragAnchor, measureGraph, openGraph, queryEdgePath, queryElement } from "../support/graph";
+import { createSignedInDevice, pressButton, renderApp, typeText } from "../support/screens";
+import { addTask, dumpAccount } from "../support/services";
+
+test("acceptance check 5: picking Y after [[ in X's body draws a reference edge in the graph", async () => {
+  const device = await createSignedInDevice();
+  const sourceId = await addTask(device.context, "X");
+  await addTask(device.context, "Y");
+  await renderApp(device, `/task/${sourceId}`);
+
+  await pressButton("Edit");
+  await typeText("Notes", "[[Y");
+  await pressButton("Y");
+  await pressButton("Save");
+  await pressButton("Show in graph");
+  await measureGraph();
+
+  expect(queryElement("“X” links to “Y”")).toBeOnTheScreen();
+  expect(queryEdgePath("reference")).toBeOnTheScreen();
+});
+
+test("acceptance check 6: dragging from an anchor and picking dependency draws and saves the edge", async () => {
+  const device = await createSignedInDevice();
+  const fromTaskId = await addTask(device.context, "A");
+  const toTaskId = await addTask(device.context, "B");
+  await openGraph(device);
+
+  await dragAnchor("A", "B");
+  await pressButton(/^Dependency/);
+
+  expect(queryEdgePath("dependency")).toBeOnTheScreen();
+  expect((await dumpAccount(device.context)).relations).toMatchObject([
+    { kind: "dependency", fromTaskId, toTaskId },
+  ]);
+});
