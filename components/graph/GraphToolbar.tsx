@@ -2,8 +2,9 @@ import Maximize from "lucide-react-native/icons/maximize";
 import Spline from "lucide-react-native/icons/spline";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { View } from "react-native";
 import { RADIUS, SCREEN_MARGIN, SPACING } from "../../constants/design/tokens";
+import { createStyleHook } from "../../contexts/ThemeContext";
 import type { CanvasInteraction } from "../../hooks/graph/useCanvasInteraction";
 import type { GraphNode } from "../../types/graph";
 import { Card } from "../ui/Card";
@@ -34,6 +35,7 @@ export function GraphToolbar({
   onFit,
 }: GraphToolbarProps) {
   const { t } = useTranslation();
+  const styles = useStyles();
   const { drag, selectedNode, targetNode } = interaction;
 
   function getHint(): string {
@@ -74,16 +76,20 @@ export function GraphToolbar({
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStyleHook((colors) => ({
   toolbar: {
     position: "absolute",
-    left: SCREEN_MARGIN,
-    right: SCREEN_MARGIN - 2,
-    bottom: SPACING.md,
+    left: 0,
+    right: 0,
+    bottom: 0,
+    paddingTop: SPACING.xs,
+    paddingBottom: SPACING.sm,
+    paddingLeft: SCREEN_MARGIN,
+    paddingRight: SCREEN_MARGIN - 2,
     flexDirection: "row",
     alignItems: "flex-end",
     gap: 6,
-    pointerEvents: "box-none",
+    backgroundColor: colors.background,
   },
   card: {
     flex: 1,
@@ -96,4 +102,4 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.control,
   },
   content: { flex: 1, minWidth: "38%", paddingVertical: SPACING.xs },
-});
+}));

@@ -6,10 +6,10 @@ import Animated, {
   useAnimatedStyle,
   type SharedValue,
 } from "react-native-reanimated";
-import { ICON_FADE_SCALES, LABEL_FADE_SCALES } from "../../constants/graph";
+import { LABEL_FADE_SCALES } from "../../constants/graph";
 import type { CameraControls } from "../../hooks/graph/useCamera";
 import type { CanvasHandlers, CanvasInteraction } from "../../hooks/graph/useCanvasInteraction";
-import { getVisibleRegion } from "../../lib/graph/camera";
+import { getIconFadeScales, getVisibleRegion } from "../../lib/graph/camera";
 import { containsPoint, expandRectangle } from "../../lib/graph/geometry";
 import type { Neighborhood, Scene, Size } from "../../types/graph";
 import { EdgeElements, NodeElements } from "./AccessibleElements";
@@ -23,7 +23,7 @@ import { WorldSvg } from "./WorldSvg";
 /** Points beyond each side of the viewport that the sharp SVG covers. */
 const SVG_OVERSCAN = 80;
 /** World units beyond each side of the viewport in which nodes have views. */
-const VIEW_OVERSCAN = 480;
+const VIEW_OVERSCAN = 380;
 /** Android redraws the whole bitmap of a changing SVG on each frame, so a drag gets a smaller one. */
 const DRAG_RESOLUTION = 0.6;
 
@@ -61,7 +61,7 @@ export function GraphWorld({
     ],
   }));
   const labelFadeStyle = useFadeStyle(scale, LABEL_FADE_SCALES);
-  const iconFadeStyle = useFadeStyle(scale, ICON_FADE_SCALES);
+  const iconFadeStyle = useFadeStyle(scale, getIconFadeScales(scene));
 
   const { svgWindow, dragWindow, nearbyNodes, labeledNodes, visibleEdges } = useMemo(() => {
     const { scale } = renderedCamera;
@@ -69,7 +69,7 @@ export function GraphWorld({
     const nearbyRegion = expandRectangle(visibleRegion, VIEW_OVERSCAN);
     const hasLabels = scale >= LABEL_FADE_SCALES[0];
     const nodes =
-      scale >= ICON_FADE_SCALES[0]
+      scale >= getIconFadeScales(scene)[0]
         ? scene.nodes.filter(({ shape }) => containsPoint(nearbyRegion, shape))
         : [];
     return {

@@ -33,6 +33,8 @@ export function useCamera({ initialCamera, bounds, viewport, onSettle }: CameraO
   const reportedCamera = useSharedValue(initialCamera);
   const settledCamera = useSharedValue(initialCamera);
   const runningAnimationCount = useSharedValue(0);
+  /** An animation to a known camera is short, and renders none of the views on its way. */
+  const isTransitioning = useSharedValue(false);
   const [renderedCamera, setRenderedCamera] = useState(initialCamera);
   const minScale = getFitCamera(bounds, viewport).scale / 2;
 
@@ -56,6 +58,7 @@ export function useCamera({ initialCamera, bounds, viewport, onSettle }: CameraO
   /** Redraws at the exact zoom. */
   function settleCamera() {
     "worklet";
+    isTransitioning.set(false);
     if (!isCameraMoving()) return;
     const camera = getCamera();
     settledCamera.set(camera);
@@ -113,6 +116,7 @@ export function useCamera({ initialCamera, bounds, viewport, onSettle }: CameraO
 
   function animateCamera(camera: Camera) {
     "worklet";
+    isTransitioning.set(true);
     runningAnimationCount.set(3);
     offsetX.set(withTiming(camera.x, undefined, finishAnimation));
     offsetY.set(withTiming(camera.y, undefined, finishAnimation));
@@ -122,6 +126,7 @@ export function useCamera({ initialCamera, bounds, viewport, onSettle }: CameraO
   useAnimatedReaction(
     () => ({ x: offsetX.get(), y: offsetY.get(), scale: scale.get() }),
     (camera) => {
+      if (isTransitioning.get()) return;
       const previous = reportedCamera.get();
       const center = { x: viewport.width / 2, y: viewport.height / 2 };
       const distance =

@@ -1,8 +1,8 @@
 import { impactAsync, ImpactFeedbackStyle, selectionAsync } from "expo-haptics";
 import { useState } from "react";
-import { DEFAULT_SCALE, ICON_FADE_SCALES, LABEL_FADE_SCALES } from "../../constants/graph";
+import { DEFAULT_SCALE, LABEL_FADE_SCALES } from "../../constants/graph";
 import { toNodeRelation } from "../../lib/graph/buildScene";
-import { getCenteredCamera } from "../../lib/graph/camera";
+import { getCenteredCamera, getIconFadeScales } from "../../lib/graph/camera";
 import { getDistance } from "../../lib/graph/geometry";
 import { findEdgeAt, findShapeAt } from "../../lib/graph/hitTesting";
 import { OccupancyGrid } from "../../lib/graph/OccupancyGrid";
@@ -78,7 +78,8 @@ export function useCanvasInteraction({
     handlers.onSelectNode(null);
     const shapes = scene.nodes.map(({ shape }) => shape);
     const tappedNode = findNode(findShapeAt(shapes, point, scale)?.id);
-    if (tappedNode && scale >= ICON_FADE_SCALES[0]) return handlers.onPressNode(tappedNode.node);
+    if (tappedNode && scale >= getIconFadeScales(scene)[0])
+      return handlers.onPressNode(tappedNode.node);
     if (scale < LABEL_FADE_SCALES[0])
       return camera.animateCamera(getCenteredCamera(point, viewport, DEFAULT_SCALE));
     const edge = findEdgeAt(scene.edges, point, scale);

@@ -64,6 +64,7 @@ export function useGraphGestures(options: GestureOptions) {
   const activeDrag = useSharedValue<NodeDrag | null>(null);
   const dragPoint = useSharedValue<Point>({ x: 0, y: 0 });
   const hoveredShape = useSharedValue<NodeShape | null>(null);
+  const hoverStartPoint = useSharedValue<Point>({ x: 0, y: 0 });
   /** A touch that stops a fling is not a tap. */
   const hasStoppedCamera = useSharedValue(false);
   useEffect(() => shapes.set(nodes.map(({ shape }) => shape)), [nodes, shapes]);
@@ -156,7 +157,10 @@ export function useGraphGestures(options: GestureOptions) {
   // TalkBack explores by touch through hover events, which an active gesture would intercept.
   const hover = Gesture.Hover()
     .enabled(!isTalkBackEnabled)
+    .onStart(({ x, y }) => hoverStartPoint.set({ x, y }))
     .onUpdate((event) => {
+      // A pointer that has only entered the canvas may be a finger coming down.
+      if (getDistance(event, hoverStartPoint.get()) === 0) return;
       if (event.pointerType === PointerType.TOUCH || activeDrag.get()) return;
       const point = toWorldPoint(event, getCamera());
       const previousShape = hoveredShape.get();

@@ -1,5 +1,7 @@
 import {
   DEFAULT_SCALE,
+  ICON_FADE_SCALES,
+  LABEL_FADE_SCALES,
   MAX_SCALE,
   MAX_SINGLE_COLUMN_NODE_COUNT,
   MIN_INITIAL_SCALE,
@@ -33,6 +35,11 @@ export function getVisibleRegion(camera: Camera, viewport: Size): Rectangle {
     width: viewport.width / camera.scale,
     height: viewport.height / camera.scale,
   };
+}
+
+/** A large graph turns into dots as its labels fade, which bounds the number of node views. */
+export function getIconFadeScales({ nodes }: Scene) {
+  return nodes.length > MAX_SINGLE_COLUMN_NODE_COUNT ? LABEL_FADE_SCALES : ICON_FADE_SCALES;
 }
 
 function getContentArea({ width, height }: Size): Rectangle {

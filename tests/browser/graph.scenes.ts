@@ -1,12 +1,11 @@
+import { getCenter, setFailingNames, tapButton, tapControl, tapRow } from "./support/actions";
 import {
-  dragFinger,
-  getCenter,
-  setFailingNames,
-  tapButton,
-  tapControl,
-  tapRow,
-} from "./support/actions";
-import { dragAnchor, getNode, getViewport, longPressNode } from "./support/graph";
+  dragAnchor,
+  dragWithoutHolding,
+  getNode,
+  getViewport,
+  longPressNode,
+} from "./support/graph";
 import { test } from "./support/test";
 
 test("editing the graph", async ({ page, t, localize, openApp, captureState }) => {
@@ -29,7 +28,7 @@ test("editing the graph", async ({ page, t, localize, openApp, captureState }) =
 
   await getNode(page, slides).tap({ trial: true });
   const from = await getCenter(getNode(page, slides));
-  await dragFinger(
+  await dragWithoutHolding(
     page,
     from,
     { x: from.x + 40, y: from.y + 30 },

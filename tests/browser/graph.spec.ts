@@ -1,6 +1,7 @@
 import { dragFinger, getCenter, getControl, tapButton, tapRow } from "./support/actions";
 import {
   dragAnchor,
+  dragWithoutHolding,
   getAnchors,
   getNode,
   getViewport,
@@ -79,6 +80,15 @@ test("hovering over a node shows its anchors", async ({ page, openApp }) => {
   await expect(getAnchors(page)).toHaveCount(4);
 });
 
+test("a touch that moves a node does not count as hovering over it", async ({ page, openApp }) => {
+  await openApp("/graph");
+  const from = await getCenter(getNode(page, "Draft slides"));
+
+  await dragWithoutHolding(page, from, { x: from.x - 40, y: from.y + 60 });
+
+  await expect(page.getByText("Hold a task to connect it")).toBeVisible();
+});
+
 test("tapping an edge offers to remove it", async ({ page, openApp }) => {
   await openApp("/graph");
 
@@ -93,7 +103,7 @@ test("a dragged node follows the finger", async ({ page, openApp }) => {
   const from = await getCenter(getNode(page, "Draft slides"));
   const to = { x: from.x + 40, y: from.y + 60 };
 
-  await dragFinger(page, from, to, {
+  await dragWithoutHolding(page, from, to, {
     beforeRelease: () =>
       expect.poll(() => getDistanceTo(page.getByTestId("graph-moving-node"), to)).toBeLessThan(2),
   });

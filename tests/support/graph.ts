@@ -46,7 +46,11 @@ export function tapElement(label) {
 }
 
 export function longPressNode(label) {
-  return fireGesture("graph-long-press", [getViewportPoint(queryElement(label))]);
+  const point = getViewportPoint(queryElement(label));
+  return fireGesture(
+    "graph-long-press",
+    [State.BEGAN, State.ACTIVE, State.END].map((state) => ({ state, ...point })),
+  );
 }
 
 export function dragPointer(from, to) {

@@ -27,6 +27,18 @@ export async function dragAnchor(page, targetTitle, options) {
   await dragFinger(page, anchor, await getCenter(getNode(page, targetTitle)), options);
 }
 
+/** Queues the touch and its moves together, so that a slow machine cannot make it a long press. */
+export async function dragWithoutHolding(page, from, to, { beforeRelease } = {}) {
+  const session = await page.context().newCDPSession(page);
+  const sendTouch = (type, touchPoints) =>
+    session.send("Input.dispatchTouchEvent", { type, touchPoints });
+  const midpoint = { x: (from.x + to.x) / 2, y: (from.y + to.y) / 2 };
+  await Promise.all([sendTouch("touchStart", [from]), sendTouch("touchMove", [midpoint])]);
+  await sendTouch("touchMove", [to]);
+  await beforeRelease?.();
+  await sendTouch("touchEnd", []);
+}
+
 /** Moves two fingers, which start `fromDistance` points apart, around the viewport's center. */
 export async function pinchViewport(page, fromDistance, toDistance) {
   const stepCount = 12;
