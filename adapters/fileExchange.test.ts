@@ -1,6 +1,7 @@
 import { getDocumentAsync } from "expo-document-picker";
 import { launchImageLibraryAsync } from "expo-image-picker";
 import { shareAsync } from "expo-sharing";
+import { fromByteArray, toByteArray } from "react-native-quick-base64";
 import { fileExchangeAdapter } from "./fileExchange";
 
 jest.mock("expo-document-picker", () => ({ getDocumentAsync: jest.fn() }));
@@ -9,6 +10,10 @@ jest.mock("expo-image-picker", () => ({
   launchImageLibraryAsync: jest.fn(),
 }));
 jest.mock("expo-sharing", () => ({ shareAsync: jest.fn() }));
+jest.mock("react-native-quick-base64", () => ({
+  fromByteArray: jest.fn(),
+  toByteArray: jest.fn(),
+}));
 
 test.each([
   ["pickFile", getDocumentAsync],
@@ -60,4 +65,13 @@ test("passes the MIME type to the share sheet", async () => {
   await fileExchangeAdapter.shareFile("file:///data/a.pdf", "application/pdf");
 
   expect(shareAsync).toHaveBeenCalledWith("file:///data/a.pdf", { mimeType: "application/pdf" });
+});
+
+test.each([
+  ["encodeBase64", fromByteArray, new Uint8Array([251])],
+  ["decodeBase64", toByteArray, "+w=="],
+])("%s calls the native codec with its default alphabet", (method, convert, input) => {
+  fileExchangeAdapter[method](input);
+
+  expect(convert).toHaveBeenCalledWith(input);
 });

@@ -4,7 +4,9 @@ import {
   UIImagePickerPreferredAssetRepresentationMode,
 } from "expo-image-picker";
 import { shareAsync } from "expo-sharing";
+import { fromByteArray, toByteArray } from "react-native-quick-base64";
 import type { FileExchangeAdapter } from "../types/adapters/files";
+import { pickDirectory, saveFile } from "./directoryExport";
 
 export const fileExchangeAdapter: FileExchangeAdapter = {
   async pickFile() {
@@ -34,5 +36,9 @@ export const fileExchangeAdapter: FileExchangeAdapter = {
     };
   },
 
+  pickDirectory,
+  saveFile,
   shareFile: (uri, mime) => shareAsync(uri, { mimeType: mime }),
+  encodeBase64: fromByteArray,
+  decodeBase64: toByteArray,
 };

@@ -1,7 +1,10 @@
 import type { Account } from "../types/accounts";
 import type { Adapters } from "../types/adapters";
+import { finishAccountDeletions } from "./accounts/deleteAccount";
 import { resumeSession } from "./accounts/session";
 import { sweepAllAccounts } from "./attachments/attachmentFiles";
+import { clearTemporaryFiles } from "./attachments/cacheDirectory";
+import { purgeExpiredRestoreCopies } from "./backup/restoreCopy";
 import type { DeviceContext } from "./context";
 import { openDatabase } from "./database/openDatabase";
 import { PREFERENCES_SETTING, type Preferences } from "./settings/preferences";
@@ -16,7 +19,13 @@ export interface StartupState {
 }
 
 /** A step that fails, for example on a full disk, does not stop the app. It runs at every start. */
-const MAINTENANCE_STEPS = [purgeExpiredTasks, sweepAllAccounts];
+const MAINTENANCE_STEPS = [
+  clearTemporaryFiles,
+  finishAccountDeletions,
+  purgeExpiredRestoreCopies,
+  purgeExpiredTasks,
+  sweepAllAccounts,
+];
 
 export async function startApp(adapters: Adapters): Promise<StartupState> {
   const deviceContext = { adapters, database: await openDatabase(adapters.sqlite) };

@@ -1,27 +1,29 @@
 import { router } from "expo-router";
-import Bell from "lucide-react-native/icons/bell";
 import LogOut from "lucide-react-native/icons/log-out";
+import Tag from "lucide-react-native/icons/tag";
 import Timer from "lucide-react-native/icons/timer";
 import Trash from "lucide-react-native/icons/trash";
+import UserX from "lucide-react-native/icons/user-x";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { useAccount } from "../../contexts/AccountContext";
 import { useSession } from "../../contexts/SessionContext";
 import { goBack } from "../../hooks/navigation";
 import { useDeletedTaskCount } from "../../hooks/tasks/taskQueries";
 import { useRunAction } from "../../hooks/useRunAction";
 import { signOut } from "../../services/accounts/session";
-import { AccountRow } from "../shared/AccountRow";
-import { Card, ListCard } from "../ui/Card";
+import { AccountUsageCard } from "../accounts/AccountUsageCard";
+import { BackupRow } from "../backup/BackupRow";
+import { RestoreRow } from "../backup/RestoreRow";
+import { ListCard } from "../ui/Card";
 import { ListRow } from "../ui/ListRow";
 import { Screen, ScreenScrollView } from "../ui/Screen";
 import { ScreenHeader } from "../ui/ScreenHeader";
 import { SectionTitle } from "../ui/SectionTitle";
+import { NotificationsRow } from "./NotificationsRow";
 import { AppearanceRow, LanguageRow } from "./PreferenceRows";
 
 export function SettingsScreen() {
   const { t } = useTranslation();
-  const { account } = useAccount();
   const { setAccount } = useSession();
   const { runAction } = useRunAction();
   const deletedCount = useDeletedTaskCount().data;
@@ -30,27 +32,22 @@ export function SettingsScreen() {
     <Screen>
       <ScreenHeader title={t("settings.title")} onBack={goBack} />
       <ScreenScrollView>
-        <Card>
-          <AccountRow
-            username={account.username}
-            subtitle={t("settings.accountSummary")}
-            onPress={() => router.navigate("/settings/account")}
-          />
-        </Card>
+        <AccountUsageCard onPress={() => router.navigate("/settings/account")} />
         <View>
           <SectionTitle title={t("settings.general")} />
           <ListCard>
-            <ListRow
-              icon={Bell}
-              title={t("notifications.title")}
-              hasChevron
-              onPress={() => router.navigate("/settings/notifications")}
-            />
+            <NotificationsRow />
             <ListRow
               icon={Timer}
               title={t("focus.settings.title")}
               hasChevron
               onPress={() => router.navigate("/settings/focus")}
+            />
+            <ListRow
+              icon={Tag}
+              title={t("tags.title")}
+              hasChevron
+              onPress={() => router.navigate("/tags")}
             />
             <AppearanceRow />
             <LanguageRow />
@@ -59,6 +56,8 @@ export function SettingsScreen() {
         <View>
           <SectionTitle title={t("settings.data")} />
           <ListCard>
+            <BackupRow />
+            <RestoreRow />
             <ListRow
               icon={Trash}
               title={t("recycleBin.title")}
@@ -73,6 +72,12 @@ export function SettingsScreen() {
             icon={LogOut}
             title={t("accounts.signOut")}
             onPress={() => runAction(signOut, { onSuccess: () => setAccount(null) })}
+          />
+          <ListRow
+            icon={UserX}
+            title={t("accounts.deletion.title")}
+            titleColor="danger"
+            onPress={() => router.navigate("/settings/delete-account")}
           />
         </ListCard>
       </ScreenScrollView>

@@ -7,6 +7,7 @@ import type { TaskSelection } from "../../hooks/bulk/useTaskSelection";
 import { useTaskActions } from "../../hooks/tasks/useTaskActions";
 import type { TaskSection } from "../../services/tasks/getTaskList";
 import type { SectionId, TaskFilter, TaskSummary } from "../../types/tasks";
+import { BackupSuggestion } from "../backup/BackupSuggestion";
 import { DueDateSheet } from "../bulk/DueDateSheet";
 import { RescheduleSheet } from "../shared/RescheduleSheet";
 import { AnimatedList } from "../ui/AnimatedList";
@@ -29,6 +30,15 @@ function flattenSections(sections: TaskSection[]): ListItem[] {
     if (!section.isCollapsed && section.tasks.length < section.taskCount) break;
   }
   return items;
+}
+
+function ListHeader() {
+  return (
+    <>
+      <BackupSuggestion />
+      <TodayProgressCard />
+    </>
+  );
 }
 
 interface TaskSectionListProps {
@@ -100,7 +110,7 @@ export function TaskSectionList({
         resetKey={JSON.stringify(filter)}
         renderItem={renderItem}
         getItemType={(item) => (isSection(item) ? "section" : "task")}
-        ListHeaderComponent={filter.searchText ? null : TodayProgressCard}
+        ListHeaderComponent={filter.searchText ? null : ListHeader}
         onEndReached={onEndReached}
         contentContainerStyle={styles.content}
       />

@@ -42,6 +42,14 @@ export const accounts = {
       "It’s the only way to reset a forgotten password, and it’s shown only once. Keep it somewhere safe, away from this phone.",
     confirm: "I’ve saved it",
   },
+  deletion: {
+    title: "Delete account",
+    introduction:
+      "This erases the account’s tasks, attachments, history and API key from this phone. Other accounts, and backups that you saved, stay.",
+    confirmTitle: "Delete “{{username}}”?",
+    confirmMessage: "Everything in this account will be erased. This can’t be undone.",
+    confirm: "Delete forever",
+  },
   errors: {
     usernameRequired: "Enter a username",
     usernameTooLong: `Use at most ${MAX_USERNAME_LENGTH} characters`,

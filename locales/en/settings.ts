@@ -1,7 +1,10 @@
 export const settings = {
   title: "Settings",
   account: "Account",
-  accountSummary: "Password and recovery code",
+  accountUsage_one: "{{count}} task · {{size}} on this phone",
+  accountUsage_other: "{{count}} tasks · {{size}} on this phone",
+  on: "On",
+  off: "Off",
   general: "General",
   data: "Data",
   appearance: "Appearance",

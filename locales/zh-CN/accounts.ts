@@ -42,6 +42,14 @@ export const accounts: Translation<Messages["accounts"]> = {
     message: "忘记密码时只能靠它重置，而且它只显示这一次。请把它保存在这部手机以外的安全位置。",
     confirm: "我已保存",
   },
+  deletion: {
+    title: "删除账户",
+    introduction:
+      "该账户的任务、附件、历史记录和 API 密钥都会从这部手机上清除。其他账户和你已保存的备份不受影响。",
+    confirmTitle: "删除“{{username}}”？",
+    confirmMessage: "该账户的全部内容都会被清除，且无法撤销。",
+    confirm: "永久删除",
+  },
   errors: {
     usernameRequired: "请输入用户名",
     usernameTooLong: `最多 ${MAX_USERNAME_LENGTH} 个字符`,

@@ -3,7 +3,9 @@ import type { Messages, Translation } from "../types";
 export const settings: Translation<Messages["settings"]> = {
   title: "设置",
   account: "账户",
-  accountSummary: "密码与恢复码",
+  accountUsage_other: "{{count}} 个任务 · 占用本机 {{size}}",
+  on: "已开启",
+  off: "未开启",
   general: "通用",
   data: "数据",
   appearance: "外观",

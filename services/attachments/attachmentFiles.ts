@@ -5,6 +5,7 @@ import { getFileExtension, toSafeFileName } from "../../lib/attachments/attachme
 import type { PickedFile } from "../../types/adapters/files";
 import type { Attachment } from "../../types/notes";
 import type { DeviceContext, ServiceContext } from "../context";
+import { runTransaction } from "../database/transaction";
 import { listRestorableAttachmentPaths } from "../database/undoLog";
 import { getAccountDirectoryUri, getAttachmentUri } from "./accountDirectory";
 
@@ -73,21 +74,36 @@ export async function shareAttachment(context: ServiceContext, attachment: Attac
   }
 }
 
-async function listReferencedPaths({ database, accountId }: ServiceContext): Promise<string[]> {
+/** Lists, once each, the `relativePath` of the account's attachments and of those in its drafts. */
+export async function listStoredPaths({ database, accountId }: ServiceContext): Promise<string[]> {
   const { rows } = await sql<{ relativePath: string }>`
     select relativePath from attachments where accountId = ${accountId}
-    union all
+    union
     select attachment.value ->> 'relativePath'
     from drafts cross join json_each(drafts.content, '$.attachments') as attachment
     where drafts.accountId = ${accountId}
   `.execute(database);
-  return [
-    ...rows.map((row) => row.relativePath),
-    ...(await listRestorableAttachmentPaths(database)),
-  ];
+  return rows.map((row) => row.relativePath);
 }
 
-/** Deletes the account's attachment files that no row, stored draft or undo step refers to. */
+/** One transaction reads all three sources, because a write moves a path from one to another. */
+function listReferencedPaths(context: ServiceContext): Promise<string[]> {
+  return runTransaction(context, async (context) => {
+    const { database, accountId } = context;
+    const restoreCopy = await database
+      .selectFrom("restoreCopies")
+      .select("filePaths")
+      .where("accountId", "=", accountId)
+      .executeTakeFirst();
+    return [
+      ...(await listStoredPaths(context)),
+      ...(await listRestorableAttachmentPaths(database)),
+      ...(JSON.parse(restoreCopy?.filePaths ?? "[]") as string[]),
+    ];
+  });
+}
+
+/** Deletes the attachment files that no row, stored draft, undo step or restore copy refers to. */
 export async function sweepAttachmentFiles(context: ServiceContext): Promise<void> {
   const { fileSystem } = context.adapters;
   const accountUri = getAccountDirectoryUri(context);

@@ -19,18 +19,24 @@ export async function executeStatements(database: Database, statements: readonly
   for (const statement of statements) await database.executeQuery(CompiledQuery.raw(statement));
 }
 
-/** Inserts any number of rows, which all have the keys of the first. */
-export async function insertRows<TableName extends keyof Tables>(
+/** `insertRows` for a table that is known only at run time. Every row also gets `sharedColumns`. */
+export async function insertUntypedRows<Row extends object>(
   database: Database,
-  tableName: TableName,
-  rows: readonly Insertable<Tables[TableName]>[],
+  tableName: string,
+  rows: readonly Row[],
+  sharedColumns: Record<string, string> = {},
 ): Promise<void> {
   const [firstRow] = rows;
   if (!firstRow) return;
 
-  const columnNames = Object.keys(firstRow) as (keyof typeof firstRow & string)[];
-  const columnList = sql.join(columnNames.map((columnName) => sql.id(columnName)));
-  const valueList = sql.join(columnNames.map((_, index) => sql`value ->> ${sql.lit(index)}`));
+  const columnNames = Object.keys(firstRow) as (keyof Row & string)[];
+  const columnList = sql.join(
+    [...Object.keys(sharedColumns), ...columnNames].map((columnName) => sql.id(columnName)),
+  );
+  const valueList = sql.join([
+    ...Object.values(sharedColumns),
+    ...columnNames.map((_, index) => sql`value ->> ${sql.lit(index)}`),
+  ]);
   for (let offset = 0; offset < rows.length; offset += INSERT_BATCH_SIZE) {
     const batch = rows
       .slice(offset, offset + INSERT_BATCH_SIZE)
@@ -38,4 +44,13 @@ export async function insertRows<TableName extends keyof Tables>(
     await sql`insert into ${sql.table(tableName)} (${columnList})
       select ${valueList} from json_each(${JSON.stringify(batch)})`.execute(database);
   }
+}
+
+/** Inserts any number of rows, which all have the keys of the first. */
+export function insertRows<TableName extends keyof Tables>(
+  database: Database,
+  tableName: TableName,
+  rows: readonly Insertable<Tables[TableName]>[],
+): Promise<void> {
+  return insertUntypedRows(database, tableName, rows);
 }

@@ -1,4 +1,5 @@
 import { AppError } from "../../lib/AppError";
+import { recordUnsavedChange } from "../backup/backupStatus";
 import type { DeviceContext, ServiceContext } from "../context";
 import { runTransaction } from "./transaction";
 import { hasRecordedStep, resetUndoLog, revertRecordedChanges, stopRecording } from "./undoLog";
@@ -22,6 +23,7 @@ export async function runUndoableAction<Result extends object | void>(
     await resetUndoLog(context.database, undoStepId);
     const result = await action(context);
     await stopRecording(context.database);
+    await recordUnsavedChange(context);
     return { ...result, undoStepId };
   });
 }

@@ -1,6 +1,7 @@
 import { sql } from "kysely";
 import type { Tables } from "../../types/tables";
 import type { Database } from "../context";
+import { listColumns } from "./listColumns";
 import { executeStatements } from "./statements";
 
 // The undo log is a set of temporary tables and triggers. While `undoState.isRecording` is set,
@@ -15,11 +16,8 @@ const UNDOABLE_TABLE_NAMES: (keyof Tables)[] = [
   "attachments",
 ];
 
-/** Generated columns are not listed. */
 async function listColumnNames(database: Database, tableName: string): Promise<string[]> {
-  const query = sql<{ name: string }>`select name from pragma_table_info(${tableName})`;
-  const { rows } = await query.execute(database);
-  return rows.map((row) => row.name);
+  return (await listColumns(database, tableName)).map((column) => column.name);
 }
 
 function buildLogStatements(tableName: string, columnNames: string[]): string[] {

@@ -38,6 +38,14 @@ export interface PickedFile {
 export interface FileExchangeAdapter {
   pickFile(): Promise<PickedFile | null>;
   pickImage(): Promise<PickedFile | null>;
+  /** Returns the URI of a directory outside the app, which only `saveFile` can use. */
+  pickDirectory(): Promise<string | null>;
+  /** Copies the file under its own name, and resolves only if the copy reads back the same. */
+  saveFile(uri: string, directoryUri: string): Promise<void>;
   /** Resolves in the same way whether the user shares the file or cancels. */
   shareFile(uri: string, mime: string): Promise<void>;
+  /** For bytes that travel inside a text file. */
+  encodeBase64(bytes: Uint8Array): string;
+  /** For text that is not base64, it throws or returns fewer bytes. */
+  decodeBase64(text: string): Uint8Array;
 }

@@ -1,0 +1,82 @@
+import MessageSquare from "lucide-react-native/icons/message-square";
+import NotebookPen from "lucide-react-native/icons/notebook-pen";
+import Paperclip from "lucide-react-native/icons/paperclip";
+import Timer from "lucide-react-native/icons/timer";
+import Trash from "lucide-react-native/icons/trash";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { RADIUS, SPACING, TONES, type Tone } from "../../constants/design/tokens";
+import { useColors } from "../../contexts/ThemeContext";
+import type { BackupSummary } from "../../types/backup";
+import { DividedList } from "../ui/Card";
+import { ListRow } from "../ui/ListRow";
+import { Text } from "../ui/Text";
+
+const COUNT_ROWS = [
+  { countName: "logEntryCount", icon: NotebookPen },
+  { countName: "attachmentCount", icon: Paperclip },
+  { countName: "focusSessionCount", icon: Timer },
+  { countName: "conversationCount", icon: MessageSquare },
+  { countName: "deletedTaskCount", icon: Trash },
+] as const;
+
+function CountTile({ count, label, tone }: { count: number; label: string; tone: Tone }) {
+  const colors = useColors();
+  const { color, tint } = TONES[tone];
+  return (
+    <View accessible style={[styles.tile, { backgroundColor: colors[tint] }]}>
+      <Text variant="pageTitle" color={color} numberOfLines={1} adjustsFontSizeToFit>
+        {count}
+      </Text>
+      <Text variant="label" color={color}>
+        {label}
+      </Text>
+    </View>
+  );
+}
+
+interface RestorePreviewProps {
+  summary: BackupSummary;
+  currentTaskCount: number | undefined;
+}
+
+export function RestorePreview({ summary, currentTaskCount }: RestorePreviewProps) {
+  const { t } = useTranslation();
+  return (
+    <>
+      <View style={styles.tiles}>
+        <CountTile
+          tone="done"
+          count={summary.taskCount}
+          label={t("backup.restore.backupTasks", { count: summary.taskCount })}
+        />
+        {!!currentTaskCount && (
+          <CountTile
+            tone="urgent"
+            count={currentTaskCount}
+            label={t("backup.restore.replacedTasks", { count: currentTaskCount })}
+          />
+        )}
+      </View>
+      <DividedList>
+        {COUNT_ROWS.filter(({ countName }) => summary[countName] > 0).map(({ countName, icon }) => (
+          <ListRow
+            key={countName}
+            icon={icon}
+            title={t(`backup.restore.counts.${countName}`)}
+            trailing={<Text color="hint">{summary[countName]}</Text>}
+          />
+        ))}
+      </DividedList>
+      <Text variant="caption" color="secondary" style={styles.note}>
+        {t("backup.restore.consequences")}
+      </Text>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  tiles: { flexDirection: "row", gap: SPACING.sm, paddingTop: SPACING.xs },
+  tile: { flex: 1, padding: SPACING.md, borderRadius: RADIUS.control },
+  note: { paddingBottom: SPACING.sm },
+});
