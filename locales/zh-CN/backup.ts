@@ -32,7 +32,7 @@ export const backup: Translation<Messages["backup"]> = {
     backupTasks_other: "个任务在备份中",
     replacedTasks_other: "个现有任务将被替换",
     counts: {
-      logEntryCount: "执行记录",
+      logEntryCount: "日志",
       attachmentCount: "附件",
       focusSessionCount: "专注记录",
       conversationCount: "助手对话",

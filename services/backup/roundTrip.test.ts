@@ -84,6 +84,20 @@ test("an empty account survives", async () => {
   );
 });
 
+test.each([
+  ["control characters", "a\u0000b\u0001\u007f"],
+  ["half of a surrogate pair", "a\ud83db"],
+  ["JSON", '{"a":[1]}'],
+  ["a number", "007"],
+])("a body with %s survives", async (_description, body) => {
+  const { context } = await createTestAccount();
+  await addTask(context, "Task", { body });
+
+  expect(await restoreOnNewPhone(await createBackupText(context))).toEqual(
+    await dumpContent(context),
+  );
+});
+
 test("an empty attachment survives", async () => {
   const { context } = await createTestAccount();
   await addTaskWithFile(context, "");

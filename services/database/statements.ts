@@ -19,7 +19,7 @@ export async function executeStatements(database: Database, statements: readonly
   for (const statement of statements) await database.executeQuery(CompiledQuery.raw(statement));
 }
 
-/** `insertRows` for a table that is known only at run time. Every row also gets `sharedColumns`. */
+/** `insertRows` for a table that is known only at run time. `sharedColumns` apply to every row. */
 export async function insertUntypedRows<Row extends object>(
   database: Database,
   tableName: string,
@@ -41,8 +41,11 @@ export async function insertUntypedRows<Row extends object>(
     const batch = rows
       .slice(offset, offset + INSERT_BATCH_SIZE)
       .map((row) => columnNames.map((columnName) => row[columnName]));
+    // Without `materialized`, SQLite serializes and parses each row once for each column.
     await sql`insert into ${sql.table(tableName)} (${columnList})
-      select ${valueList} from json_each(${JSON.stringify(batch)})`.execute(database);
+      with batch as materialized (
+        select jsonb(value) as value from json_each(${JSON.stringify(batch)}))
+      select ${valueList} from batch`.execute(database);
   }
 }
 

@@ -46,6 +46,7 @@ test("backing up and restoring", async ({ page, t, openApp, captureState }) => {
 test("backup suggestion and progress", async ({ page, t, openApp, captureState }) => {
   await openApp("/");
   await openApp("/", { now: "2027-02-12T09:41" });
+  await page.getByText(t("backup.suggestion.title")).waitFor();
   await captureState("backup-suggestion");
   await page.evaluate(() => {
     window.standIns.fileExchange.saveFile = () => new Promise(() => {});
