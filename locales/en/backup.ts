@@ -43,7 +43,7 @@ export const backup = {
       conversationCount: "Assistant chats",
       deletedTaskCount: "Tasks in the recycle bin",
     },
-    consequences: `This replaces everything in your account, and you can undo it for ${RESTORE_COPY_RETENTION_DAYS} days. Your name and password stay. If the assistant uses an API key, enter it again afterwards.`,
+    consequences: `This replaces everything in your account, and you can undo it for ${RESTORE_COPY_RETENTION_DAYS} days. Your name and password stay.`,
     confirm: "Replace my data",
     replacing: "Restoring your data…",
     done: "Backup restored",

@@ -1,5 +1,4 @@
 import { AppError } from "../../lib/AppError";
-import { getKeyRef } from "../../lib/assistant/getKeyRef";
 import type { RowsByTable } from "../../types/backup";
 import { sweepAfterCommit } from "../attachments/attachmentFiles";
 import type { ServiceContext } from "../context";
@@ -19,8 +18,6 @@ async function replaceAccountContent(context: ServiceContext, rowsByTable: RowsB
     await insertBackupRows(context, rowsByTable);
     await recordUnsavedChange(context);
   });
-  // The key was entered for the replaced endpoint, and `keyRef` no longer points to it.
-  await context.adapters.secureStore.deleteSecret(getKeyRef(context.accountId)).catch(console.warn);
   await sweepAfterCommit(context);
 }
 
