@@ -2,6 +2,7 @@ import { getDocumentAsync } from "expo-document-picker";
 import { launchImageLibraryAsync } from "expo-image-picker";
 import { shareAsync } from "expo-sharing";
 import { fromByteArray, toByteArray } from "react-native-quick-base64";
+import { Platform } from "react-native";
 import { fileExchangeAdapter } from "./fileExchange";
 
 jest.mock("expo-document-picker", () => ({ getDocumentAsync: jest.fn() }));
@@ -29,7 +30,10 @@ test("asks for a cached copy of a file of any type", async () => {
 
   await fileExchangeAdapter.pickFile();
 
-  expect(getDocumentAsync).toHaveBeenLastCalledWith({ type: "*/*", copyToCacheDirectory: true });
+  expect(getDocumentAsync).toHaveBeenLastCalledWith({
+    type: "*/*",
+    copyToCacheDirectory: Platform.OS === "android",
+  });
 });
 
 test("gives a file with no MIME type the generic one", async () => {

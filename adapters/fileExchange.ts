@@ -4,6 +4,7 @@ import {
   UIImagePickerPreferredAssetRepresentationMode,
 } from "expo-image-picker";
 import { shareAsync } from "expo-sharing";
+import { Platform } from "react-native";
 import { fromByteArray, toByteArray } from "react-native-quick-base64";
 import type { FileExchangeAdapter } from "../types/adapters/files";
 import { pickDirectory, saveFile } from "./directoryExport";
@@ -11,7 +12,11 @@ import { pickDirectory, saveFile } from "./directoryExport";
 export const fileExchangeAdapter: FileExchangeAdapter = {
   async pickFile() {
     // Providers report unreliable MIME types, so any file can be picked and its content decides.
-    const { assets } = await getDocumentAsync({ type: "*/*", copyToCacheDirectory: true });
+    const { assets } = await getDocumentAsync({
+      type: "*/*",
+      // iOS hands over a temporary copy already. A second copy would leave that one behind.
+      copyToCacheDirectory: Platform.OS === "android",
+    });
     const asset = assets?.[0];
     if (!asset) return null;
     return {

@@ -75,15 +75,18 @@ export function FeedbackProvider({ children }: { children: ReactNode }) {
     return toast?.action?.onPress();
   }
 
+  function renderToast(hasOverlay: boolean) {
+    if (!toast) return null;
+    const action = toast.action && { ...toast.action, onPress: runToastAction };
+    return <Toast {...toast} action={action} isAtTop={hasOverlay} />;
+  }
+
   return (
     <FeedbackContext value={feedback}>
-      <OverlayHost>
+      <OverlayHost renderToast={renderToast}>
         {children}
         {dialog && <ChoiceDialog {...dialog} />}
       </OverlayHost>
-      {toast && (
-        <Toast {...toast} action={toast.action && { ...toast.action, onPress: runToastAction }} />
-      )}
     </FeedbackContext>
   );
 }

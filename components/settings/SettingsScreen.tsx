@@ -12,6 +12,7 @@ import { useDeletedTaskCount } from "../../hooks/tasks/taskQueries";
 import { useRunAction } from "../../hooks/useRunAction";
 import { signOut } from "../../services/accounts/session";
 import { AccountUsageCard } from "../accounts/AccountUsageCard";
+import { AssistantSettingsRow } from "../assistant/AssistantSettingsRow";
 import { BackupRow } from "../backup/BackupRow";
 import { RestoreRow } from "../backup/RestoreRow";
 import { ListCard } from "../ui/Card";
@@ -37,6 +38,7 @@ export function SettingsScreen() {
           <SectionTitle title={t("settings.general")} />
           <ListCard>
             <NotificationsRow />
+            <AssistantSettingsRow />
             <ListRow
               icon={Timer}
               title={t("focus.settings.title")}

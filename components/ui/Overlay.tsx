@@ -26,8 +26,14 @@ const SetLayersContext = createContext<Dispatch<SetStateAction<Layers>>>(() => {
   throw new Error("Overlay has no OverlayHost above it");
 });
 
+interface OverlayHostProps {
+  children: ReactNode;
+  /** Drawn above the overlays. */
+  renderToast: (hasOverlay: boolean) => ReactNode;
+}
+
 /** Draws the mounted overlays above `children`, and hides what they cover from screen readers. */
-export function OverlayHost({ children }: { children: ReactNode }) {
+export function OverlayHost({ children, renderToast }: OverlayHostProps) {
   const [layers, setLayers] = useState<Layers>({});
   const entries = Object.entries(layers);
   const topLayerId = entries.filter(([, layer]) => layer.isVisible).at(-1)?.[0];
@@ -48,6 +54,7 @@ export function OverlayHost({ children }: { children: ReactNode }) {
           {content}
         </Animated.View>
       ))}
+      {renderToast(topLayerId !== undefined)}
     </SetLayersContext>
   );
 }

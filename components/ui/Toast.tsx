@@ -22,17 +22,20 @@ interface ToastProps {
   message: string;
   isError?: boolean;
   action?: TextButtonProps;
+  /** Keeps the toast off the controls of an open sheet. */
+  isAtTop: boolean;
 }
 
-export function Toast({ message, isError, action }: ToastProps) {
+export function Toast({ message, isError, action, isAtTop }: ToastProps) {
   const styles = useStyles();
-  const { bottom } = useSafeAreaInsets();
+  const { top, bottom } = useSafeAreaInsets();
   useAnnouncement(message);
 
   return (
     <KeyboardStickyView
+      enabled={!isAtTop}
       offset={{ opened: bottom }}
-      style={[styles.container, { bottom: bottom + BOTTOM_OFFSET }]}
+      style={[styles.container, isAtTop ? { top } : { bottom: bottom + BOTTOM_OFFSET }]}
     >
       <Animated.View
         role="status"

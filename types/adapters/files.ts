@@ -27,7 +27,7 @@ export interface FileSystemAdapter {
   getDisplayUri(uri: string): Promise<string>;
 }
 
-/** A copy in the cache, which the caller deletes. Measure it: pickers may report no size. */
+/** A temporary copy, which the caller deletes. Measure it: pickers may report no size. */
 export interface PickedFile {
   uri: string;
   fileName: string;
