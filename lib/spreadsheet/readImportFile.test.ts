@@ -1,0 +1,98 @@
+import { utils } from "xlsx";
+import {
+  buildWorkbook,
+  getRefusalMessage,
+  parseContent,
+  parseTitles,
+  readSample,
+} from "../../tests/support/spreadsheet";
+
+const buildTitleRows = (rowCount) => [
+  ["title"],
+  ...Array.from({ length: rowCount }, (_, index) => [`Task ${index}`]),
+];
+
+test.each([
+  ["no title column", readSample("no-title-column.xlsx"), /no title column/],
+  ["5,001 rows", readSample("5001-rows.xlsx"), /more than 5,000 rows/],
+  ["GBK text", readSample("gbk.csv"), /\.xlsx or CSV UTF-8/],
+  ["a truncated archive", readSample("clean.xlsx").subarray(0, 3000), /can’t be read/],
+  ["no bytes", "", /no tasks/],
+  ["only a header", "title,body\n", /no tasks/],
+  ["an unclosed quotation mark", 'title,body\nA,"open\nB,text\n', /Row 2 opens a quotation mark/],
+])("refuses a file with %s", (_description, content, expectedMessage) => {
+  expect(getRefusalMessage(content)).toMatch(expectedMessage);
+});
+
+test("counts the rows of all sheets toward the limit", () => {
+  const workbook = buildWorkbook({ First: buildTitleRows(2500), Second: buildTitleRows(2501) });
+
+  expect(getRefusalMessage(workbook)).toMatch(/5,000/);
+});
+
+test("accepts 5,000 rows with a blank line after each", () => {
+  expect(parseTitles(buildTitleRows(5000).join("\n\n"))).toHaveLength(5000);
+});
+
+test("finds a task below thousands of blank rows", () => {
+  const rows = Object.assign([["title"], ["A"]], { 20_000: ["B"] });
+
+  expect(parseTitles(buildWorkbook({ Tasks: rows }))).toEqual(["A", "B"]);
+});
+
+test.each([
+  ["a caption that is also a header word", "Tasks\n\nTitle\nA\nB"],
+  ["a metadata row", "Name:,Mei\ntask,due\nA,\nB,"],
+  ["a sep line", "sep=;\r\ntitle;body\r\nA;1,2,3,4\r\nB;5,6,7,8"],
+  ["a code fence", "```csv\ntitle,body\nA,\nB,\n```\n"],
+  ["a repeated header", "title,body\nA,\ntitle,body\nB,"],
+  ["a hint in the header", "标题（必填）\tID\nA\t1\nB\t2"],
+  ["ID as its first word", "ID;title\n1;A\n2;B"],
+  ["control characters", "title\n\u001B[32mA\u001B[0m\nB\0"],
+])("reads a CSV file with %s", (_description, content) => {
+  expect(parseTitles(content)).toEqual(["A", "B"]);
+});
+
+test("keeps unquoted commas in a file with one column", () => {
+  expect(parseTitles("title\nBuy milk, eggs; bread")).toEqual(["Buy milk, eggs; bread"]);
+});
+
+test("imports a task whose title is a header word", () => {
+  expect(parseTitles("title\nSummary\nTitle")).toEqual(["Summary", "Title"]);
+});
+
+test("imports every sheet that is a task list", () => {
+  const workbook = buildWorkbook({
+    People: [["Name"], ["Mei"]],
+    Work: [["title"], ["A"]],
+    生活: [[], ["", "标题"], ["", "B"]],
+  });
+
+  expect(parseTitles(workbook)).toEqual(["A", "B"]);
+});
+
+test("names a hidden sheet and leaves it out", () => {
+  const workbook = buildWorkbook({ Tasks: [["title"], ["A"]], Old: [["title"], ["B"]] }, (book) =>
+    utils.book_set_sheet_visibility(book, "Old", 1),
+  );
+
+  expect(parseContent(workbook)).toMatchObject({
+    tasks: [{ title: "A" }],
+    notices: [expect.stringMatching(/Old$/)],
+  });
+});
+
+test("applies a merged cell to each of its rows", () => {
+  const rows = [["title", "category"], ["A", "life"], ["B"]];
+  const workbook = buildWorkbook({ Tasks: rows }, (book) => {
+    book.Sheets.Tasks["!merges"] = [utils.decode_range("B2:B3")];
+  });
+
+  expect(parseContent(workbook).tasks[1].category).toBe("life");
+});
+
+test("reads a formatted number as the spreadsheet shows it", () => {
+  const workbook = buildWorkbook({ Tasks: [["title"], [{ t: "n", v: 7, z: "000" }]] });
+
+  expect(parseTitles(workbook)).toEqual(["007"]);
+});

@@ -1,0 +1,100 @@
+import { read, SSF, utils, type CellObject, type ParsingOptions, type WorkBook } from "xlsx";
+import { HEADER_SEARCH_ROW_COUNT } from "../../constants/spreadsheet";
+import type { CalendarDate } from "../../types/dates";
+import type { Worksheet } from "../../types/spreadsheet";
+import { AppError } from "../AppError";
+import { findHeader } from "./findHeader";
+import { EPOCH_1900, EPOCH_1904, formatSerialNumber } from "./serialNumber";
+
+const ZIP_SIGNATURE = [0x50, 0x4b, 0x03, 0x04];
+const XLS_SIGNATURE = [0xd0, 0xcf, 0x11, 0xe0];
+/** The first one applies to a file with one column, whose titles may hold unquoted commas. */
+const DELIMITERS = ["\t", ",", ";"];
+/** Excel's `sep=;` line, and a Markdown code fence around the table. */
+const WRAPPER_LINE_PATTERN = /^(?:sep=.|```\w*)(?:\r\n?|\n)|[\r\n]```\s*$/g;
+
+// `cellDates` stays off, because it shifts dates by the device's time zone.
+const READ_OPTIONS: ParsingOptions = {
+  dense: true,
+  raw: true,
+  cellNF: true,
+  cellText: false,
+  cellHTML: false,
+  cellFormula: false,
+};
+
+/** SheetJS counts delimiters in all rows, where commas in the text can outnumber the real one. */
+function findHeaderDelimiter(text: string): string {
+  const lines = text.split(/[\r\n]+/, HEADER_SEARCH_ROW_COUNT);
+  const header = findHeader(lines.map((line) => line.split(/[\t,;]/)));
+  const headerLine = lines[header?.rowIndex ?? 0] ?? "";
+  return DELIMITERS.reduce((best, delimiter) =>
+    headerLine.split(delimiter).length > headerLine.split(best).length ? delimiter : best,
+  );
+}
+
+function readCsv(bytes: Uint8Array, options: ParsingOptions): WorkBook {
+  const decoder = new TextDecoder("utf-8", { fatal: true });
+  const text = decoder.decode(bytes).replace(WRAPPER_LINE_PATTERN, "");
+  const csv = `sep=${findHeaderDelimiter(text)}\n${text}\n`;
+  const workbook = read(csv, { ...options, type: "string" });
+
+  // SheetJS returns everything after an unclosed quotation mark as one cell.
+  const rows = Object.values(workbook.Sheets)[0]?.["!data"] ?? [];
+  const lastText = String(rows.at(-1)?.at(-1)?.v);
+  if (lastText.startsWith('"') && csv.endsWith(lastText)) {
+    throw new AppError("spreadsheet.errors.unclosedQuote", `Unclosed quote in row ${rows.length}`, {
+      values: { rowNumber: rows.length },
+    });
+  }
+  return workbook;
+}
+
+function formatCell(cell: CellObject | undefined, epochDate: CalendarDate): string {
+  if (cell?.v === undefined) return "";
+  if (cell.t === "e") return utils.format_cell(cell);
+  if (typeof cell.v !== "number" || !cell.z || cell.z === "General") return String(cell.v);
+  return SSF.is_date(cell.z) ? formatSerialNumber(cell.v, epochDate) : utils.format_cell(cell);
+}
+
+function convertWorkbook(workbook: WorkBook, shouldTrimCells: boolean): Worksheet[] {
+  const epochDate = workbook.Workbook?.WBProps?.date1904 ? EPOCH_1904 : EPOCH_1900;
+  function readCell(cell: CellObject | undefined): string {
+    const text = formatCell(cell, epochDate);
+    return shouldTrimCells ? text.trim() : text;
+  }
+
+  return workbook.SheetNames.map((name, sheetIndex) => {
+    const sheet = workbook.Sheets[name];
+    if (!sheet) throw new Error(`Sheet ${name} is listed but cannot be parsed`);
+    const cellRows: (CellObject[] | undefined)[] = sheet["!data"] ?? [];
+    return {
+      name,
+      epochDate,
+      isHidden: Boolean(workbook.Workbook?.Sheets?.[sheetIndex]?.Hidden),
+      declaredRowCount: utils.decode_range(sheet["!fullref"] ?? sheet["!ref"] ?? "A1").e.r + 1,
+      rows: Array.from(cellRows, (cells = []) => Array.from(cells, readCell)),
+      mergedRanges: (sheet["!merges"] ?? []).map(({ s: start, e: end }) => ({
+        columnIndex: start.c,
+        firstRowIndex: start.r,
+        lastRowIndex: end.r,
+      })),
+    };
+  });
+}
+
+/** Reads an .xlsx, .xls or UTF-8 CSV file, up to `rowLimit` rows of each sheet if it is given. */
+export function readWorksheets(bytes: Uint8Array, rowLimit?: number): Worksheet[] {
+  const options = { ...READ_OPTIONS, sheetRows: rowLimit };
+  const isCsv = ![ZIP_SIGNATURE, XLS_SIGNATURE].some((signature) =>
+    signature.every((byte, index) => bytes[index] === byte),
+  );
+  try {
+    const workbook = isCsv ? readCsv(bytes, options) : read(bytes, { ...options, type: "array" });
+    return convertWorkbook(workbook, isCsv);
+  } catch (cause) {
+    if (cause instanceof AppError) throw cause;
+    const message = "bytes is neither a readable workbook nor UTF-8 text";
+    throw new AppError("spreadsheet.errors.unreadable", message, { cause });
+  }
+}
