@@ -4,7 +4,7 @@ import { i18n } from "../../locales/i18n";
 import type { Messages } from "../../locales/types";
 import type { Instant } from "../../types/dates";
 import type { RowLocation, Table, TableRow } from "../../types/spreadsheet";
-import type { TaskStatus } from "../../types/tasks";
+import type { Schedule, TaskStatus } from "../../types/tasks";
 import { AppError } from "../AppError";
 import { escapeMarkdown } from "../markdown/tokenSyntax";
 import { normalizeTagPath } from "../tags/tagPath";
@@ -15,6 +15,8 @@ import type { DateOptions } from "./parseDateText";
 export interface RowOptions extends DateOptions {
   now: Date;
   headerByKey: Table["headerByKey"];
+  /** The results of `parseScheduleText` for this table, by cell text. */
+  scheduleCache: Map<string, Partial<Schedule> | null>;
 }
 
 /** A valid row. Indexes refer to the list of all the file's tasks. */

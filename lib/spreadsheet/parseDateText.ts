@@ -27,6 +27,7 @@ const MONTH_NAMES =
   );
 /** A two-digit year from this one on is in the 1900s. */
 const CENTURY_PIVOT_YEAR = 50;
+const MAX_DATE_LENGTH = 80;
 
 const ISO_DATE_PATTERN = /^\d{4}-\d\d-\d\d$/;
 /** Five digits cover 1927 to 2173. A shorter number is more likely a count or a year. */
@@ -109,6 +110,7 @@ export function parseTimeText(text: string): TimeOfDay | null {
 
 /** Reads an absolute date with an optional time. Returns null for any other text. */
 export function parseDateText(cellText: string, options: DateOptions): DateTime | null {
+  if (cellText.length > MAX_DATE_LENGTH) return null;
   if (ISO_DATE_PATTERN.test(cellText)) {
     return isRealDate(cellText) ? { date: cellText, time: null } : null;
   }

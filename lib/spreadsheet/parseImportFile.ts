@@ -91,7 +91,8 @@ export function parseImportFile(
     if (typeof dateOrder !== "string") return { dateQuestion: dateOrder };
 
     const { epochDate, headerByKey } = table;
-    const readRow = createRowReader(table, { now, today, dateOrder, epochDate, headerByKey });
+    const options = { now, today, dateOrder, epochDate, headerByKey, scheduleCache: new Map() };
+    const readRow = createRowReader(table, options);
     for (const row of table.rows) {
       try {
         const task = readRow(row);

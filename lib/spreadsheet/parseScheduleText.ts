@@ -31,11 +31,17 @@ function parseAnchoredRepeat(text: string, options: RowOptions): Partial<Schedul
   return { ...repeat, dueTime: repeat.dueTime ?? start.time };
 }
 
-/** Reads a date, or a phrase of one-line entry such as "tomorrow 9am" or "every Monday". */
-export function parseScheduleText(text: string, options: RowOptions): Partial<Schedule> | null {
+function parseDateOrPhrase(text: string, options: RowOptions): Partial<Schedule> | null {
   if (text.length > MAX_PHRASE_LENGTH) return null;
   const dateTime = parseDateText(text, options);
   if (!dateTime) return parseAnchoredRepeat(text, options) ?? parsePhrase(text, options.now);
   // Programs write midnight after a date that has no time.
   return { dueDate: dateTime.date, dueTime: dateTime.time === "00:00" ? null : dateTime.time };
+}
+
+/** Reads a date, or a phrase of one-line entry such as "tomorrow 9am" or "every Monday". */
+export function parseScheduleText(text: string, options: RowOptions): Partial<Schedule> | null {
+  const { scheduleCache } = options;
+  if (!scheduleCache.has(text)) scheduleCache.set(text, parseDateOrPhrase(text, options));
+  return scheduleCache.get(text) ?? null;
 }

@@ -24,6 +24,27 @@ test.each([
   expect(getRefusalMessage(content)).toMatch(expectedMessage);
 });
 
+test("refuses a workbook whose compressed data is zeroed", () => {
+  const bytes = readSample("clean.xlsx");
+  const entryName = "xl/worksheets/sheet1.xml";
+  const dataOffset = bytes.indexOf(entryName) + entryName.length;
+
+  expect(getRefusalMessage(bytes.fill(0, dataOffset, dataOffset + 12))).toMatch(/can’t be read/);
+});
+
+describe("a workbook with over 8 MB of text", () => {
+  const buildLargeWorkbook = (rowCount) =>
+    buildWorkbook({ Tasks: buildTitleRows(rowCount).map((row) => [...row, "x".repeat(1700)]) });
+
+  test("is accepted with 5,000 rows", () => {
+    expect(getRefusalMessage(buildLargeWorkbook(5000))).toBeNull();
+  });
+
+  test("is refused with 7,000 rows", () => {
+    expect(getRefusalMessage(buildLargeWorkbook(7000))).toMatch(/5,000/);
+  });
+});
+
 test("counts the rows of all sheets toward the limit", () => {
   const workbook = buildWorkbook({ First: buildTitleRows(2500), Second: buildTitleRows(2501) });
 

@@ -3,6 +3,7 @@ import { HEADER_SEARCH_ROW_COUNT } from "../../constants/spreadsheet";
 import type { CalendarDate } from "../../types/dates";
 import type { Worksheet } from "../../types/spreadsheet";
 import { AppError } from "../AppError";
+import { decompressWorkbook } from "./decompressWorkbook";
 import { findHeader } from "./findHeader";
 import { EPOCH_1900, EPOCH_1904, formatSerialNumber } from "./serialNumber";
 
@@ -57,7 +58,10 @@ function formatCell(cell: CellObject | undefined, epochDate: CalendarDate): stri
   return SSF.is_date(cell.z) ? formatSerialNumber(cell.v, epochDate) : utils.format_cell(cell);
 }
 
-function convertWorkbook(workbook: WorkBook, shouldTrimCells: boolean): Worksheet[] {
+function convertWorkbook(
+  workbook: WorkBook,
+  { shouldTrimCells }: { shouldTrimCells: boolean },
+): Worksheet[] {
   const epochDate = workbook.Workbook?.WBProps?.date1904 ? EPOCH_1904 : EPOCH_1900;
   function readCell(cell: CellObject | undefined): string {
     const text = formatCell(cell, epochDate);
@@ -86,12 +90,15 @@ function convertWorkbook(workbook: WorkBook, shouldTrimCells: boolean): Workshee
 /** Reads an .xlsx, .xls or UTF-8 CSV file, up to `rowLimit` rows of each sheet if it is given. */
 export function readWorksheets(bytes: Uint8Array, rowLimit?: number): Worksheet[] {
   const options = { ...READ_OPTIONS, sheetRows: rowLimit };
-  const isCsv = ![ZIP_SIGNATURE, XLS_SIGNATURE].some((signature) =>
-    signature.every((byte, index) => bytes[index] === byte),
-  );
+  const hasSignature = (signature: number[]) =>
+    signature.every((byte, index) => bytes[index] === byte);
   try {
-    const workbook = isCsv ? readCsv(bytes, options) : read(bytes, { ...options, type: "array" });
-    return convertWorkbook(workbook, isCsv);
+    const isZip = hasSignature(ZIP_SIGNATURE);
+    if (!isZip && !hasSignature(XLS_SIGNATURE)) {
+      return convertWorkbook(readCsv(bytes, options), { shouldTrimCells: true });
+    }
+    const workbook = read(isZip ? decompressWorkbook(bytes) : bytes, { ...options, type: "array" });
+    return convertWorkbook(workbook, { shouldTrimCells: false });
   } catch (cause) {
     if (cause instanceof AppError) throw cause;
     const message = "bytes is neither a readable workbook nor UTF-8 text";

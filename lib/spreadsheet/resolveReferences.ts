@@ -37,17 +37,28 @@ function toReferenceKey(text = ""): string {
     .replace(/^(\d+)\.0$/, "$1");
 }
 
-/** Returns a function that finds the one task with a given id or, failing that, a given title. */
+/** Maps each id, and each title that is not also an id, to the indexes of its tasks. */
+function buildReferenceIndex(tasks: readonly ImportTask[], indexes: readonly number[]) {
+  const indexesByKey = new Map([
+    ...groupBy(indexes, (index) => toReferenceKey(tasks[index]?.input.title)),
+    ...groupBy(indexes, (index) => toReferenceKey(tasks[index]?.references.id)),
+  ]);
+  indexesByKey.delete("");
+  return indexesByKey;
+}
+
+/** Returns a function that finds the one task with an id or title, first in a given sheet. */
 function createTaskFinder(tasks: readonly ImportTask[]) {
-  const indexes = tasks.map((_, index) => index);
-  const indexesById = groupBy(indexes, (index) => toReferenceKey(tasks[index]?.references.id));
-  const indexesByTitle = groupBy(indexes, (index) => toReferenceKey(tasks[index]?.input.title));
+  const sheets = groupBy([...tasks.keys()], (index) => tasks[index]?.sheetName);
+  const referenceIndexBySheet = new Map(
+    Array.from(sheets, ([sheetName, indexes]) => [sheetName, buildReferenceIndex(tasks, indexes)]),
+  );
 
   return function findTaskIndex(reference: string, sheetName: string): number | undefined {
     const key = toReferenceKey(reference);
-    const matches = (key && (indexesById.get(key) ?? indexesByTitle.get(key))) || [];
-    const sheetMatches = matches.filter((index) => tasks[index]?.sheetName === sheetName);
-    const candidates = sheetMatches.length > 0 ? sheetMatches : matches;
+    const candidates =
+      referenceIndexBySheet.get(sheetName)?.get(key) ??
+      [...referenceIndexBySheet.values()].flatMap((indexesByKey) => indexesByKey.get(key) ?? []);
     return candidates.length === 1 ? candidates[0] : undefined;
   };
 }

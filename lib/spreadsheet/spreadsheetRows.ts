@@ -75,13 +75,13 @@ export function readSpreadsheetRow(row: TableRow, options: RowOptions): ImportTa
   const categoryTags = categoryText && !category ? [categoryText] : [];
 
   const fields = {
-    ...schedule,
     title: values.title,
     body: values.body ?? "",
     priority: readWord(values.priority, "priority", PRIORITY_WORDS) ?? DEFAULT_TASK_INPUT.priority,
     category: category ?? DEFAULT_TASK_INPUT.category,
     tags: [...parseListCell(values.tags), ...categoryTags],
-    ...(reminder && { reminderLeadMinutes: reminder.leadMinutes }),
+    reminderLeadMinutes: reminder ? reminder.leadMinutes : DEFAULT_TASK_INPUT.reminderLeadMinutes,
+    ...schedule,
   };
   const task = createImportTask(row, fields, options);
   task.isPinned = readWord(values.pinned, "value", BOOLEAN_WORDS) === "yes";

@@ -101,9 +101,9 @@ export function createTodoistReader(options: RowOptions): RowReader {
   }
 
   return function readRow(row) {
-    const { type, content = "", date } = row.values;
-    if (!type && !content) return null;
-    switch (toKeyword(type ?? "task")) {
+    const { type = "task", content = "", date } = row.values;
+    if (!row.values.type && !content) return null;
+    switch (toKeyword(type)) {
       case "task":
         return readTaskRow(row);
       case "section":

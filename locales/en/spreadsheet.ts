@@ -34,7 +34,7 @@ export const spreadsheet = {
   },
   sources: {
     title: "Works with",
-    spreadsheet: "Excel, Numbers, WPS and Google Sheets",
+    spreadsheet: "Excel, WPS and Google Sheets",
     spreadsheetHint: "Only a “title” column is needed",
     todoist: "Todoist",
     todoistHint: "Export a project as a CSV file",
@@ -127,6 +127,8 @@ export const spreadsheet = {
   errors: {
     tooLarge: `This file is larger than ${MAX_IMPORT_MEGABYTES} MB. Split it into smaller files and import each one.`,
     tooManyRows: `This file has more than ${ROW_LIMIT} rows. Split it into smaller files and import each one.`,
+    tooMuchContent:
+      "This workbook holds too much to open here. Copy the tasks into a new file and import that.",
     noTitleColumn:
       "This file has no title column. Type “title” in the cell above the task names and try again.",
     empty: "This file has no tasks. Put one on each row, below a “title” header.",

@@ -32,7 +32,7 @@ export const spreadsheet: Translation<Messages["spreadsheet"]> = {
   },
   sources: {
     title: "支持的来源",
-    spreadsheet: "Excel、WPS、Numbers 等表格",
+    spreadsheet: "Excel、WPS 等表格",
     spreadsheetHint: "只需要有“标题”一列",
     todoist: "Todoist",
     todoistHint: "将项目导出为 CSV 文件",
@@ -117,6 +117,7 @@ export const spreadsheet: Translation<Messages["spreadsheet"]> = {
   errors: {
     tooLarge: `文件超过 ${MAX_IMPORT_MEGABYTES} MB。请拆分成几个小文件后分别导入。`,
     tooManyRows: `文件超过 ${ROW_LIMIT} 行。请拆分成几个小文件后分别导入。`,
+    tooMuchContent: "工作簿内容过多，无法打开。请把任务复制到新文件后再导入。",
     noTitleColumn: "文件中没有标题列。请在任务名称上方的单元格中填写“标题”后重试。",
     empty: "文件中没有任务。请在“标题”表头下方每行填写一个任务。",
     unreadable: "无法读取此文件。请另存为不带密码的 .xlsx 或 CSV UTF-8 格式后重试。",

@@ -42,7 +42,7 @@ export async function exportSpreadsheet(
   );
   await fileSystem.deleteDirectory(getExportDirectoryUri(context));
 
-  const baseName = `daylace-tasks-${toCalendarDate(clock.getNow())}`;
+  const baseName = `daylace-${toCalendarDate(clock.getNow())}`;
   const files: ExportedFile[] = [];
   for (const [index, tasks] of parts.entries()) {
     await onProgress?.((index + 1) / (parts.length + 1));

@@ -53,7 +53,7 @@ function assignTaskIds(
       predecessorIds: [...new Set(task.predecessorIndexes.map(getTaskId))],
       links: task.linkedIndexes.map(getTarget),
     };
-    return { ...task, id: getTaskId(index), input };
+    return { id: getTaskId(index), ...task, input };
   });
 }
 

@@ -1,0 +1,62 @@
+import { strFromU8, Unzip, UnzipInflate, unzipSync, zipSync } from "fflate";
+import { HEADER_SEARCH_ROW_COUNT, MAX_IMPORT_ROW_COUNT } from "../../constants/spreadsheet";
+import { AppError } from "../AppError";
+
+const MEGABYTE = 1024 * 1024;
+/** From this much XML on, rows are counted before the workbook is decompressed as a whole. */
+const LARGE_CONTENT_BYTES = 8 * MEGABYTE;
+/** More XML than this would exhaust a phone's memory. */
+const MAX_CONTENT_BYTES = 200 * MEGABYTE;
+const CHUNK_BYTES = 16 * 1024;
+const WORKSHEET_PATH_PATTERN = /^xl\/worksheets\/[^/]+\.xml$/;
+/** From the end of a row's first value to the end of that row. */
+const FILLED_ROW_PATTERN = /[^>]<\/[vt]>.*?<\/row>/gs;
+
+/** Reads only the archive's directory. */
+function measureContent(bytes: Uint8Array): number {
+  let contentBytes = 0;
+  unzipSync(bytes, {
+    filter({ originalSize }) {
+      contentBytes += originalSize;
+      return false;
+    },
+  });
+  return contentBytes;
+}
+
+/** Decompresses only as far as it must. It can miss a row that spans two chunks. */
+function hasMoreRows(bytes: Uint8Array, rowLimit: number): boolean {
+  let rowCount = 0;
+  const unzip = new Unzip((entry) => {
+    if (!WORKSHEET_PATH_PATTERN.test(entry.name)) return;
+    entry.ondata = (error, chunk) => {
+      if (error) throw error;
+      const xml = strFromU8(chunk);
+      const completeRows = xml.slice(0, xml.lastIndexOf("</row>") + "</row>".length);
+      rowCount += completeRows.match(FILLED_ROW_PATTERN)?.length ?? 0;
+    };
+    entry.start();
+  });
+  unzip.register(UnzipInflate);
+  for (let offset = 0; offset < bytes.length && rowCount <= rowLimit; offset += CHUNK_BYTES) {
+    unzip.push(bytes.subarray(offset, offset + CHUNK_BYTES));
+  }
+  return rowCount > rowLimit;
+}
+
+/**
+ * Returns the .xlsx file `bytes` with no compression. The decompressor of SheetJS cannot stop early
+ * in a long file, and never returns from some damaged ones.
+ */
+export function decompressWorkbook(bytes: Uint8Array): Uint8Array {
+  const contentBytes = measureContent(bytes);
+  const rowLimit = HEADER_SEARCH_ROW_COUNT + MAX_IMPORT_ROW_COUNT;
+  if (contentBytes > LARGE_CONTENT_BYTES && hasMoreRows(bytes, rowLimit)) {
+    throw new AppError("spreadsheet.errors.tooManyRows", `The workbook has over ${rowLimit} rows`);
+  }
+  if (contentBytes > MAX_CONTENT_BYTES) {
+    const message = `contentBytes ${contentBytes} exceeds ${MAX_CONTENT_BYTES}`;
+    throw new AppError("spreadsheet.errors.tooMuchContent", message);
+  }
+  return zipSync(unzipSync(bytes), { level: 0 });
+}
