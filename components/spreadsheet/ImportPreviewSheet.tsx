@@ -62,7 +62,12 @@ export function ImportPreviewSheet(props: ImportPreviewSheetProps) {
     <ProgressFooter label={t("spreadsheet.import.progress")} fraction={progressFraction} />
   ) : (
     <>
-      <Button variant="secondary" label={t("common.cancel")} onPress={onClose} />
+      <Button
+        variant="secondary"
+        label={t("common.cancel")}
+        onPress={onClose}
+        style={layout.grow}
+      />
       <Button
         label={
           newTasks.length > 0

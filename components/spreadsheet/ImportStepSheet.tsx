@@ -35,7 +35,12 @@ export function ImportStepSheet({ flow }: { flow: ReturnType<typeof useImportFlo
           onClose={closeStep}
           footer={
             <>
-              <Button variant="secondary" label={t("common.cancel")} onPress={closeStep} />
+              <Button
+                variant="secondary"
+                label={t("common.cancel")}
+                onPress={closeStep}
+                style={layout.grow}
+              />
               <Button
                 label={t("spreadsheet.import.chooseAnother")}
                 onPress={flow.chooseFile}

@@ -32,7 +32,13 @@ export function ImportSummarySheet(props: ImportSummarySheetProps) {
       onClose={onClose}
       footer={
         <>
-          <Button variant="secondary" icon={Undo2} label={t("common.undo")} onPress={onUndo} />
+          <Button
+            variant="secondary"
+            icon={Undo2}
+            label={t("common.undo")}
+            onPress={onUndo}
+            style={layout.grow}
+          />
           <Button label={t("common.done")} onPress={onClose} style={layout.grow} />
         </>
       }

@@ -68,6 +68,7 @@ test.each([
   ],
   [{ time: "08:00" }, { dueTime: null, body: "- Time: 08:00" }],
   [{ category: "Errands" }, { category: "work", tags: ["Errands"] }],
+  [{ priority: "1.0" }, { priority: "high" }],
   [{ Done: "✓" }, { status: "done" }],
   [{ status: "In progress" }, { status: "open" }],
   [{ "Completed At": "2027-01-02" }, { status: "done" }],
@@ -79,6 +80,7 @@ test.each([
 test.each([
   [{ title: " ", body: "text" }, "The title is empty"],
   [{ dueDate: "Feb 30" }, "“Feb 30” is not a date"],
+  [{ status: "1%" }, "“1%” is not a status, such as open or done"],
   [{ time: "25:00" }, "“25:00” is not a time"],
   [{ repeat: "daily", interval: "0" }, "“0” is not an interval from 1 to 99"],
   [{ start: "2027-02-02", due: "2027-02-01" }, "The start date is after the due date"],

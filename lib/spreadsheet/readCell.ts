@@ -31,7 +31,10 @@ export function readWord<Value>(
   cause: ValueCause,
   words: Map<string, Value>,
 ) {
-  return readCell(text, cause, (word) => findWord(words, word));
+  // `findWord` ignores punctuation, and so would read -1 or 1% as 1.
+  return readCell(text, cause, (word) =>
+    /^[+-]?\d/.test(word) ? words.get(String(parseInteger(word))) : findWord(words, word),
+  );
 }
 
 /** Also reads full-width digits and a zero fraction, as in `2.0`. */
