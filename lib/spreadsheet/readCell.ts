@@ -39,8 +39,8 @@ export function readWord<Value>(
 
 /** Also reads full-width digits and a zero fraction, as in `2.0`. */
 export function parseInteger(text: string): number | null {
-  const [, digits] = /^([+-]?\d{1,9})(?:[.,]00?)?$/.exec(normalizeText(text)) ?? [];
-  return digits ? Number(digits) : null;
+  const value = Number(normalizeText(text).replace(/,00?$/, ""));
+  return Number.isSafeInteger(value) ? value : null;
 }
 
 /** Reads a number that stands for a value in another app's export. */
