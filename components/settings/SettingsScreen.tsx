@@ -15,6 +15,8 @@ import { AccountUsageCard } from "../accounts/AccountUsageCard";
 import { AssistantSettingsRow } from "../assistant/AssistantSettingsRow";
 import { BackupRow } from "../backup/BackupRow";
 import { RestoreRow } from "../backup/RestoreRow";
+import { ExportRow } from "../spreadsheet/ExportRow";
+import { ImportRow } from "../spreadsheet/ImportRow";
 import { ListCard } from "../ui/Card";
 import { ListRow } from "../ui/ListRow";
 import { Screen, ScreenScrollView } from "../ui/Screen";
@@ -60,6 +62,8 @@ export function SettingsScreen() {
           <ListCard>
             <BackupRow />
             <RestoreRow />
+            <ImportRow />
+            <ExportRow />
             <ListRow
               icon={Trash}
               title={t("recycleBin.title")}

@@ -17,6 +17,7 @@ import type { TaskFilter } from "../../types/tasks";
 import { BulkActionBar } from "../bulk/BulkActionBar";
 import { CaptureBar } from "../capture/CaptureBar";
 import { QueryContent } from "../shared/QueryContent";
+import { ImportButton } from "../spreadsheet/ImportButton";
 import { Avatar } from "../ui/Avatar";
 import { Button } from "../ui/Button";
 import { IconButton } from "../ui/IconButton";
@@ -109,6 +110,7 @@ export function TasksScreen() {
             label={t("tasks.addTask")}
             onPress={() => openNewTaskEditor(defaults)}
           />
+          <ImportButton />
         </StateMessage>
       )}
       <CaptureBar defaults={defaults} isHidden={selection.isSelecting} />

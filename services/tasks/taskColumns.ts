@@ -11,11 +11,11 @@ import { createRowKey, getCurrentInstant, type ServiceContext } from "../context
 /** Returns the columns that hold the fields of a resolved `input`, apart from its relations. */
 export function buildInputColumns(input: TaskInput) {
   return {
-    ...deriveTextColumns(input.title, input.body),
-    ...pickSchedule(input),
     reminderLeadMinutes: input.reminderLeadMinutes,
     priority: input.priority,
     category: input.category,
+    ...deriveTextColumns(input.title, input.body),
+    ...pickSchedule(input),
   };
 }
 
@@ -37,14 +37,14 @@ export function buildTaskRow(
 ): Insertable<Tables["tasks"]> {
   const now = getCurrentInstant(context);
   return {
-    ...createRowKey(context),
-    ...buildInputColumns(input),
-    ...buildRepeatColumns(input, today),
     parentId: null,
     status: "open",
     isPinned: 0,
     completedAt: null,
     createdAt: now,
     updatedAt: now,
+    ...createRowKey(context),
+    ...buildInputColumns(input),
+    ...buildRepeatColumns(input, today),
   };
 }
