@@ -19,6 +19,8 @@ const ACTION_NAMES = [
   "renameTag",
   "rescheduleWithSuccessors",
   "finishFocus",
+  "importSpreadsheet",
+  "restoreBackup",
 ];
 
 function bundleWriter() {

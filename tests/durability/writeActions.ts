@@ -2,7 +2,14 @@ import { sql } from "kysely";
 import { DEMO_PASSWORD } from "../../dev/demo/logins";
 import { createDemoAccount, seedDemoData } from "../../dev/demo/seedDemoData";
 import { changePassword, replaceRecoveryCode } from "../../services/accounts/credentials";
+import { deleteAccount } from "../../services/accounts/deleteAccount";
+import { saveAssistantConfig } from "../../services/assistant/config";
+import { deleteTurn } from "../../services/assistant/conversations";
+import { sendChatRequest } from "../../services/assistant/sendChatRequest";
 import { importPickedFile } from "../../services/attachments/attachmentFiles";
+import { createBackup } from "../../services/backup/createBackup";
+import { prepareRestore } from "../../services/backup/prepareRestore";
+import { restoreBackup, undoRestore } from "../../services/backup/restoreBackup";
 import { classifyTasks, tagTasks } from "../../services/bulk/bulkEdit";
 import { applyBulkDateChanges, computeBulkDateChanges } from "../../services/bulk/bulkReschedule";
 import { previewReschedule, writeWithMoves } from "../../services/calendar/reschedule";
@@ -16,7 +23,10 @@ import { createRelation, deleteRelation } from "../../services/editor/relations"
 import { deleteTag, renameTag } from "../../services/editor/tags";
 import { removeAttachment, setChecklistItem } from "../../services/editor/taskBody";
 import { runTimerCommand, updatePhaseMinutes } from "../../services/focus/timer";
+import { savePositions } from "../../services/graph/storedLayout";
 import { snoozeReminder } from "../../services/notifications/reminderActions";
+import { importTasks } from "../../services/spreadsheet/importTasks";
+import { previewImport, readPickedFile } from "../../services/spreadsheet/previewImport";
 import {
   completeTask,
   completeTasks,
@@ -66,6 +76,29 @@ async function attachFile(context, taskId) {
   );
   await updateTask(context, taskId, { attachments: [attachment] });
   return attachment;
+}
+
+function configureAssistant({ context }) {
+  return saveAssistantConfig(context, {
+    providerType: "ollama",
+    endpoint: "localhost",
+    model: "small",
+    apiKey: "",
+  });
+}
+
+function askQuestion({ context, newTaskId }) {
+  const request = { kind: "question", text: "How are the slides going this week?" };
+  return sendChatRequest(context, {
+    conversationId: newTaskId,
+    turnId: newTaskId,
+    request,
+    language: "en",
+  });
+}
+
+async function restoreFile(context, uri) {
+  await restoreBackup(context, await prepareRestore(context, uri));
 }
 
 /** `prepare` gets the result of `pickTargets`, and `write` gets that and the result of `prepare`. */
@@ -178,6 +211,42 @@ export const WRITE_ACTIONS = {
   updatePhaseMinutes: { write: ({ context }) => updatePhaseMinutes(context, { focus: 50 }) },
   snoozeReminder: {
     write: ({ context, newTaskId }) => snoozeReminder(context, newTaskId, "2027-01-12"),
+  },
+  savePositions: {
+    write: ({ context, taskId }) => savePositions(context, { [taskId]: { x: 1, y: 2 } }),
+  },
+  saveAssistantConfig: { write: configureAssistant },
+  sendChatRequest: { prepare: configureAssistant, write: askQuestion },
+  deleteTurn: {
+    prepare: (targets) => configureAssistant(targets).then(() => askQuestion(targets)),
+    write: ({ context, newTaskId }) => deleteTurn(context, newTaskId, newTaskId),
+  },
+  importSpreadsheet: {
+    async write({ context }) {
+      const { uri } = await createPickedFile(
+        context,
+        "tasks.csv",
+        "title,tags,parent\nMove,home,\nPack,boxes,Move",
+      );
+      const preview = await previewImport(context, await readPickedFile(context, uri));
+      await importTasks(context, preview, { shouldSkipDuplicates: false });
+    },
+  },
+  restoreBackup: {
+    prepare: ({ context, taskId }) => attachFile(context, taskId).then(() => createBackup(context)),
+    write: ({ context }, { uri }) => restoreFile(context, uri),
+  },
+  undoRestore: {
+    prepare: async ({ context }) =>
+      restoreFile(context, (await createBackup(context)).uri).then(() =>
+        createTask(context, { title: "Later" }),
+      ),
+    write: ({ context }) => undoRestore(context),
+  },
+  createAccount: { write: ({ context }) => createDemoAccount(context, "Created") },
+  deleteAccount: {
+    prepare: ({ context }) => createSeededAccount(context, "Deleted"),
+    write: (_targets, deletedContext) => deleteAccount(deletedContext, DEMO_PASSWORD),
   },
   changePassword: {
     write: ({ context }) =>
