@@ -14,7 +14,9 @@ const CONNECTION_PRAGMAS = [
   "pragma secure_delete = on",
   // Keeps the undo log and sort buffers out of temporary files.
   "pragma temp_store = memory",
-  // 32 MiB holds the text of 10,000 tasks, so a search does not read the file again.
+  // Maps up to 512 MiB for reading, so a search makes no system call for each page.
+  "pragma mmap_size = 536870912",
+  // 32 MiB holds the pages that an import or a restore of 10,000 tasks changes.
   "pragma cache_size = -32768",
 ];
 

@@ -32,7 +32,7 @@ export async function findTasks(
   const phrase = normalizeText(searchText).trim();
   const { rows } = await sql<{ id: string }>`
     select id from tasks
-    where ${phrase ? sql`deletedAt is null` : IS_OPEN_SQL}
+    ${phrase ? sql`not indexed where deletedAt is null` : sql`where ${IS_OPEN_SQL}`}
       and ${buildFilterSql(context.accountId, { searchText }, time)}
       and id not in ${toSqlList(excludedTaskIds)}
     order by

@@ -3,7 +3,6 @@ import { PAGE_SIZE } from "../../constants/limits";
 import { groupBy } from "../../lib/collections";
 import { SECTION_IDS, type SectionId, type TaskFilter, type TaskSummary } from "../../types/tasks";
 import type { ServiceContext } from "../context";
-import { toSqlList } from "../database/statements";
 import {
   buildFilterSql,
   buildSectionIndexSql,
@@ -43,35 +42,41 @@ interface ListScope {
   time: TimeReference;
 }
 
-async function countTasksBySection({ context, filter, time }: ListScope) {
+interface SectionMembers {
+  sectionIndex: number;
+  taskCount: number;
+  /** A JSON array, which spares the page query the filter. Null where an index gives the order. */
+  rowIds: string | null;
+}
+
+async function groupTasksBySection({ context, filter, time }: ListScope) {
   const filterSql = buildFilterSql(context.accountId, filter, time);
-  const { rows } = await sql<{ sectionIndex: number; taskCount: number }>`
-    select ${buildSectionIndexSql(time)} as sectionIndex, count(*) as taskCount
-    from tasks where ${IS_OPEN_SQL} and ${filterSql} group by sectionIndex
-    union all
-    select ${sql.lit(COMPLETED_INDEX)}, count(*) from tasks where ${IS_COMPLETED_SQL} and ${filterSql}
-  `.execute(context.database);
-  return new Map(rows.map((row) => [row.sectionIndex, row.taskCount]));
+  const columns = sql`${buildSectionIndexSql(time)} as sectionIndex, count(*) as taskCount,
+    json_group_array(rowid) as rowIds`;
+  // A search reads every row, which is faster in table order than through an index.
+  const query = filter.searchText
+    ? sql<SectionMembers>`select ${columns} from tasks not indexed
+        where deletedAt is null and ${filterSql} group by sectionIndex`
+    : sql<SectionMembers>`select ${columns} from tasks
+        where ${IS_OPEN_SQL} and ${filterSql} group by sectionIndex
+        union all select ${sql.lit(COMPLETED_INDEX)}, count(*), null from tasks
+        where ${IS_COMPLETED_SQL} and ${filterSql}`;
+  return (await query.execute(context.database)).rows;
 }
 
-async function listOpenRows(scope: ListScope, sectionIndexes: number[], rowLimit: number) {
+async function listFirstTaskIds(scope: ListScope, members: SectionMembers, rowLimit: number) {
   const { context, filter, time } = scope;
-  const { rows } = await sql<{ id: string; sectionIndex: number }>`
-    select id, ${buildSectionIndexSql(time)} as sectionIndex from tasks
-    where ${IS_OPEN_SQL} and sectionIndex in ${toSqlList(sectionIndexes)}
-      and ${buildFilterSql(context.accountId, filter, time)}
-    order by sectionIndex, ${buildSortOrderSql(time)} limit ${rowLimit}
+  const source = members.rowIds
+    ? sql`json_each(${members.rowIds}) as member cross join tasks on tasks.rowid = member.value`
+    : sql`tasks where ${IS_COMPLETED_SQL} and ${buildFilterSql(context.accountId, filter, time)}`;
+  const order =
+    members.sectionIndex === COMPLETED_INDEX
+      ? sql`tasks.completedAt desc, tasks.id desc`
+      : buildSortOrderSql(time);
+  const { rows } = await sql<{ id: string }>`
+    select tasks.id from ${source} order by ${order} limit ${rowLimit}
   `.execute(context.database);
-  return rows;
-}
-
-async function listCompletedRows({ context, filter, time }: ListScope, rowLimit: number) {
-  const { rows } = await sql<{ id: string; sectionIndex: number }>`
-    select id, ${sql.lit(COMPLETED_INDEX)} as sectionIndex from tasks
-    where ${IS_COMPLETED_SQL} and ${buildFilterSql(context.accountId, filter, time)}
-    order by completedAt desc, id desc limit ${rowLimit}
-  `.execute(context.database);
-  return rows;
+  return rows.map((row) => row.id);
 }
 
 export async function getTaskList(
@@ -80,36 +85,32 @@ export async function getTaskList(
 ): Promise<TaskList> {
   const time = await loadTimeReference(context);
   const scope = { context, filter, time };
+  const groups = await groupTasksBySection(scope);
 
-  const countBySectionIndex = await countTasksBySection(scope);
-  const sections = SECTION_IDS.map((id, index) => ({
-    id,
-    index,
-    taskCount: countBySectionIndex.get(index) ?? 0,
-    isCollapsed: collapsedSectionIds.includes(id),
-  })).filter((section) => section.taskCount > 0);
+  const sections: Omit<TaskSection, "tasks">[] = [];
+  const sectionIdByTaskId = new Map<string, SectionId>();
+  let remainingRowCount = rowLimit;
+  for (const [index, id] of SECTION_IDS.entries()) {
+    const members = groups.find((group) => group.sectionIndex === index);
+    if (!members?.taskCount) continue;
+    const isCollapsed = collapsedSectionIds.includes(id);
+    sections.push({ id, taskCount: members.taskCount, isCollapsed });
+    if (isCollapsed) continue;
 
-  // Only the sections that start within `rowLimit` are searched and sorted.
-  const loadedIndexes: number[] = [];
-  let expandedRowCount = 0;
-  for (const section of sections.filter(({ isCollapsed }) => !isCollapsed)) {
-    if (expandedRowCount < rowLimit) loadedIndexes.push(section.index);
-    expandedRowCount += section.taskCount;
+    if (remainingRowCount > 0) {
+      const taskIds = await listFirstTaskIds(scope, members, remainingRowCount);
+      for (const taskId of taskIds) sectionIdByTaskId.set(taskId, id);
+    }
+    remainingRowCount -= members.taskCount;
   }
 
-  const rows = await listOpenRows(scope, loadedIndexes, rowLimit);
-  if (loadedIndexes.includes(COMPLETED_INDEX)) {
-    rows.push(...(await listCompletedRows(scope, rowLimit - rows.length)));
-  }
-  const sectionIndexByTaskId = new Map(rows.map((row) => [row.id, row.sectionIndex]));
-  const tasks = await listTaskSummaries(context, [...sectionIndexByTaskId.keys()], time);
-  const tasksBySectionIndex = groupBy(tasks, (task) => sectionIndexByTaskId.get(task.id));
-
+  const tasks = await listTaskSummaries(context, [...sectionIdByTaskId.keys()], time);
+  const tasksBySectionId = groupBy(tasks, (task) => sectionIdByTaskId.get(task.id));
   return {
-    sections: sections.map(({ index, ...section }) => ({
+    sections: sections.map((section) => ({
       ...section,
-      tasks: tasksBySectionIndex.get(index) ?? [],
+      tasks: tasksBySectionId.get(section.id) ?? [],
     })),
-    hasMoreRows: expandedRowCount > rowLimit,
+    hasMoreRows: remainingRowCount < 0,
   };
 }

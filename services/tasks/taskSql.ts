@@ -55,10 +55,11 @@ export function buildDueStateSql({ today, urgentUntilDate, urgentUntilTime }: Ti
     else 'normal' end`;
 }
 
-/** Evaluates to the index in `SECTION_IDS` of an open task's section. */
+/** Evaluates to the index in `SECTION_IDS` of the task's section. */
 export function buildSectionIndexSql({ today }: TimeReference) {
   const getIndex = (sectionId: SectionId) => sql.lit(SECTION_IDS.indexOf(sectionId));
   return sql<number>`case
+    when tasks.status = 'done' then ${getIndex("completed")}
     when tasks.isPinned then ${getIndex("pinned")}
     when tasks.effectiveDate is null then ${getIndex("noDate")}
     when tasks.effectiveDate < ${today} then ${getIndex("overdue")}
