@@ -1,6 +1,7 @@
 import {
   dragFinger,
   fillField,
+  getCenter,
   getControl,
   getRow,
   swipeHorizontally,
@@ -96,4 +97,13 @@ test("tapping outside a sheet closes it", async ({ page, openApp }) => {
   await page.touchscreen.tap(195, 100);
 
   await expect(page.getByRole("dialog")).toHaveCount(0);
+});
+
+test("a full swipe to the left deletes a task without a tap", async ({ page, openApp }) => {
+  await openApp();
+  const { y } = await getCenter(getRow(page, "Draft slides"));
+
+  await dragFinger(page, { x: 360, y }, { x: 40, y });
+
+  await expect(page.getByText("Moved to the recycle bin")).toBeVisible();
 });

@@ -54,5 +54,7 @@ export async function dragFinger(page, from, to, { holdMs = 0, beforeRelease } =
 
 export async function swipeHorizontally(page, locator, distance) {
   const from = await getCenter(locator);
-  await dragFinger(page, from, { x: from.x + distance, y: from.y });
+  // A finger that lifts while it moves starts a fling, and Chromium drops the tap that follows one.
+  const beforeRelease = () => page.waitForTimeout(200);
+  await dragFinger(page, from, { x: from.x + distance, y: from.y }, { beforeRelease });
 }
