@@ -34,6 +34,7 @@ export default defineConfig({
   },
   projects: [
     { name: "e2e", testMatch: "*.spec.ts" },
+    { name: "timing", testMatch: "*.timing.ts" },
     // Scans each state of the screenshot scenes for accessibility faults.
     {
       name: "audit",

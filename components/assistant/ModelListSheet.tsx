@@ -1,8 +1,6 @@
 import Check from "lucide-react-native/icons/check";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
-import { SPACING } from "../../constants/design/tokens";
 import { useRowLimit } from "../../hooks/useRowLimit";
 import { normalizeText } from "../../lib/text";
 import { DividedList } from "../ui/Card";
@@ -10,7 +8,7 @@ import { Icon } from "../ui/Icon";
 import { ListRow } from "../ui/ListRow";
 import { SearchField } from "../ui/SearchField";
 import { Sheet } from "../ui/Sheet";
-import { Text } from "../ui/Text";
+import { SheetMessage } from "../ui/SheetMessage";
 import { TextButton } from "../ui/TextButton";
 
 const MIN_SEARCHABLE_MODEL_COUNT = 9;
@@ -63,13 +61,7 @@ export function ModelListSheet({ models, selectedModel, onSelect, onClose }: Mod
       {matches.length > rowLimit && (
         <TextButton label={t("common.showMore")} onPress={loadNextPage} />
       )}
-      {matches.length === 0 && (
-        <Text color="hint" style={styles.emptyMessage}>
-          {t("assistant.settings.noModels")}
-        </Text>
-      )}
+      {matches.length === 0 && <SheetMessage>{t("assistant.settings.noModels")}</SheetMessage>}
     </Sheet>
   );
 }
-
-const styles = StyleSheet.create({ emptyMessage: { padding: SPACING.xl, textAlign: "center" } });

@@ -5,10 +5,10 @@ import Timer from "lucide-react-native/icons/timer";
 import Trash from "lucide-react-native/icons/trash";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { RADIUS, SPACING, TONES, type Tone } from "../../constants/design/tokens";
-import { useColors } from "../../contexts/ThemeContext";
+import { SPACING } from "../../constants/design/tokens";
 import type { BackupSummary } from "../../types/backup";
 import { DividedList } from "../ui/Card";
+import { CountTile } from "../ui/CountTile";
 import { ListRow } from "../ui/ListRow";
 import { Text } from "../ui/Text";
 
@@ -19,21 +19,6 @@ const COUNT_ROWS = [
   { countName: "conversationCount", icon: MessageSquare },
   { countName: "deletedTaskCount", icon: Trash },
 ] as const;
-
-function CountTile({ count, label, tone }: { count: number; label: string; tone: Tone }) {
-  const colors = useColors();
-  const { color, tint } = TONES[tone];
-  return (
-    <View accessible style={[styles.tile, { backgroundColor: colors[tint] }]}>
-      <Text variant="pageTitle" color={color} numberOfLines={1} adjustsFontSizeToFit>
-        {count}
-      </Text>
-      <Text variant="label" color={color}>
-        {label}
-      </Text>
-    </View>
-  );
-}
 
 interface RestorePreviewProps {
   summary: BackupSummary;
@@ -77,6 +62,5 @@ export function RestorePreview({ summary, currentTaskCount }: RestorePreviewProp
 
 const styles = StyleSheet.create({
   tiles: { flexDirection: "row", gap: SPACING.sm, paddingTop: SPACING.xs },
-  tile: { flex: 1, padding: SPACING.md, borderRadius: RADIUS.control },
   note: { paddingBottom: SPACING.sm },
 });

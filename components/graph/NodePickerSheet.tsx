@@ -2,8 +2,6 @@ import Calendar from "lucide-react-native/icons/calendar";
 import Hash from "lucide-react-native/icons/hash";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
-import { SPACING } from "../../constants/design/tokens";
 import { useDates } from "../../contexts/DateContext";
 import { useTaskSearch } from "../../hooks/tasks/taskQueries";
 import { getNodeLabel } from "../../lib/graph/descriptions";
@@ -18,7 +16,7 @@ import { DividedList } from "../ui/Card";
 import { ListRow } from "../ui/ListRow";
 import { SearchField } from "../ui/SearchField";
 import { Sheet } from "../ui/Sheet";
-import { Text } from "../ui/Text";
+import { SheetMessage } from "../ui/SheetMessage";
 
 const MAX_TAG_AND_DATE_COUNT = 5;
 
@@ -55,9 +53,7 @@ export function NodePickerSheet({
   function renderResults(tasks: TaskSummary[]) {
     if (tasks.length + tagAndDateNodes.length === 0) {
       return (
-        <Text color="hint" style={styles.emptyMessage}>
-          {t(phrase ? "tasks.picker.noResults" : "tasks.picker.empty")}
-        </Text>
+        <SheetMessage>{t(phrase ? "tasks.picker.noResults" : "tasks.picker.empty")}</SheetMessage>
       );
     }
     return (
@@ -100,5 +96,3 @@ export function NodePickerSheet({
     </Sheet>
   );
 }
-
-const styles = StyleSheet.create({ emptyMessage: { padding: SPACING.xl, textAlign: "center" } });

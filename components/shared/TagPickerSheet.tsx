@@ -2,8 +2,6 @@ import Hash from "lucide-react-native/icons/hash";
 import Plus from "lucide-react-native/icons/plus";
 import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
-import { SPACING } from "../../constants/design/tokens";
 import { useTagPaths } from "../../hooks/editor/noteQueries";
 import { useRowLimit } from "../../hooks/useRowLimit";
 import { isInTagSubtree, isSameTag, normalizeTagPath, tagPathSchema } from "../../lib/tags/tagPath";
@@ -15,7 +13,7 @@ import { layout } from "../ui/layout";
 import { ListRow } from "../ui/ListRow";
 import { SearchField } from "../ui/SearchField";
 import { Sheet } from "../ui/Sheet";
-import { Text } from "../ui/Text";
+import { SheetMessage } from "../ui/SheetMessage";
 import { TextButton } from "../ui/TextButton";
 import { QueryContent } from "./QueryContent";
 
@@ -76,11 +74,7 @@ export function TagPickerSheet(props: TagPickerSheetProps) {
       return <FieldError message={t("tasks.errors.tagTooLong")} />;
     if (paths.length === 0 && !isNew) {
       const emptyKey = canCreate ? "tags.picker.createHint" : "tags.empty.title";
-      return (
-        <Text color="hint" style={styles.emptyMessage}>
-          {t(typedPath ? "tags.noResults.title" : emptyKey)}
-        </Text>
-      );
+      return <SheetMessage>{t(typedPath ? "tags.noResults.title" : emptyKey)}</SheetMessage>;
     }
     return (
       <DividedList>
@@ -122,5 +116,3 @@ export function TagPickerSheet(props: TagPickerSheetProps) {
     </Sheet>
   );
 }
-
-const styles = StyleSheet.create({ emptyMessage: { padding: SPACING.xl, textAlign: "center" } });

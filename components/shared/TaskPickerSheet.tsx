@@ -1,7 +1,5 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
-import { SPACING } from "../../constants/design/tokens";
 import { useDates } from "../../contexts/DateContext";
 import { useTaskSearch, useTaskSummaries } from "../../hooks/tasks/taskQueries";
 import { describeSchedule } from "../../lib/tasks/describeSchedule";
@@ -12,7 +10,7 @@ import { CheckMark } from "../ui/Checkbox";
 import { layout } from "../ui/layout";
 import { SearchField } from "../ui/SearchField";
 import { Sheet } from "../ui/Sheet";
-import { Text } from "../ui/Text";
+import { SheetMessage } from "../ui/SheetMessage";
 import { QueryContent } from "./QueryContent";
 import { CompactTaskRow } from "./CompactTaskRow";
 
@@ -42,9 +40,9 @@ export function TaskPickerSheet(props: TaskPickerSheetProps) {
     const tasks = [...leadingTasks, ...foundTasks.filter((task) => !isLeading(task))];
     if (tasks.length === 0) {
       return (
-        <Text color="hint" style={styles.emptyMessage}>
+        <SheetMessage>
           {t(searchText ? "tasks.picker.noResults" : "tasks.picker.empty")}
-        </Text>
+        </SheetMessage>
       );
     }
     return (
@@ -81,5 +79,3 @@ export function TaskPickerSheet(props: TaskPickerSheetProps) {
     </Sheet>
   );
 }
-
-const styles = StyleSheet.create({ emptyMessage: { padding: SPACING.xl, textAlign: "center" } });

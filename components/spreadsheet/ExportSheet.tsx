@@ -5,7 +5,7 @@ import Unlink from "lucide-react-native/icons/unlink";
 import { useTranslation } from "react-i18next";
 import { useExportFlow } from "../../hooks/spreadsheet/useExportFlow";
 import { useAccountQuery } from "../../hooks/useAccountQuery";
-import { countExportTasks } from "../../services/spreadsheet/countExportTasks";
+import { countActiveTasks } from "../../services/accounts/accountUsage";
 import type { ExportResult } from "../../services/spreadsheet/exportSpreadsheet";
 import type { ExportedFile } from "../../types/spreadsheet";
 import { QueryContent } from "../shared/QueryContent";
@@ -67,7 +67,7 @@ function ExportedFiles({ files, brokenLinkCount, openedUris, onShare }: Exported
 export function ExportSheet({ onClose }: { onClose: () => void }) {
   const { t } = useTranslation();
   const { result, openedUris, progressFraction, exportTasks, shareFile } = useExportFlow();
-  const countQuery = useAccountQuery(["exportTaskCount"], countExportTasks);
+  const countQuery = useAccountQuery(["exportTaskCount"], countActiveTasks);
   const isExporting = progressFraction !== null && !result;
 
   function renderFooter() {

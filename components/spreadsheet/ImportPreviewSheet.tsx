@@ -12,7 +12,7 @@ import { layout } from "../ui/layout";
 import { ListRow } from "../ui/ListRow";
 import { Sheet } from "../ui/Sheet";
 import { SwitchRow } from "../ui/SwitchRow";
-import { CountTile } from "./CountTile";
+import { CountTile } from "../ui/CountTile";
 import { ImportFindings } from "./ImportFindings";
 import { PagedRows } from "./PagedRows";
 import { ProgressFooter } from "./ProgressFooter";

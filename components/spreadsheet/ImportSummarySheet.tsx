@@ -8,7 +8,7 @@ import { Banner } from "../ui/Banner";
 import { Button } from "../ui/Button";
 import { layout } from "../ui/layout";
 import { Sheet } from "../ui/Sheet";
-import { CountTile } from "./CountTile";
+import { CountTile } from "../ui/CountTile";
 import { ImportFindings } from "./ImportFindings";
 
 interface ImportSummarySheetProps {

@@ -2,14 +2,14 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { RADIUS, SPACING, TONES, type Tone } from "../../constants/design/tokens";
 import { useColors } from "../../contexts/ThemeContext";
-import { Text } from "../ui/Text";
+import { Text } from "./Text";
 
 /** A large number above its label. A count of zero is neutral, whatever the `tone`. */
 export function CountTile({ count, label, tone }: { count: number; label: string; tone: Tone }) {
-  const { t } = useTranslation();
+  const { i18n } = useTranslation();
   const colors = useColors();
   const { color, tint } = TONES[count > 0 ? tone : "neutral"];
-  const countText = t("spreadsheet.number", { value: count });
+  const countText = count.toLocaleString(i18n.language);
   return (
     <View
       accessible

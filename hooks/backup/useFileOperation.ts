@@ -1,5 +1,6 @@
 import { useEffect, useRef, useState } from "react";
 import { AppError } from "../../lib/AppError";
+import { yieldToEventLoop } from "../../lib/yieldToEventLoop";
 import type { MessageKey } from "../../locales/types";
 import type { ServiceContext } from "../../services/context";
 import type { ProgressListener } from "../../types/backup";
@@ -30,7 +31,7 @@ export function useFileOperation() {
       if (nextFraction === 1 || performance.now() - lastReportMs >= PROGRESS_INTERVAL_MS) {
         setFraction(nextFraction);
         // File calls are synchronous on the phone, so only a timer lets it draw and handle a tap.
-        await new Promise((resolve) => setTimeout(resolve));
+        await yieldToEventLoop();
         lastReportMs = performance.now();
       }
       if (signal.aborted) throw new Error("The file operation was cancelled");

@@ -4,7 +4,6 @@ import { MAX_IMPORT_MEGABYTES, MAX_IMPORT_ROW_COUNT } from "../../constants/spre
 const ROW_LIMIT = MAX_IMPORT_ROW_COUNT.toLocaleString("en");
 
 export const spreadsheet = {
-  number: "{{value, number}}",
   columnNumber: "column {{number}}",
   abandonedLog: "Marked “Won’t do” in TickTick or Dida365, and imported as done.",
   import: {

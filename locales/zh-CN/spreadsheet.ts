@@ -5,7 +5,6 @@ import type { Messages, Translation } from "../types";
 const ROW_LIMIT = MAX_IMPORT_ROW_COUNT.toLocaleString("en");
 
 export const spreadsheet: Translation<Messages["spreadsheet"]> = {
-  number: "{{value, number}}",
   columnNumber: "第 {{number}} 列",
   abandonedLog: "在滴答清单或 TickTick 中已放弃，导入后记为已完成。",
   import: {

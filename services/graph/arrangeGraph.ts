@@ -1,4 +1,5 @@
 import { OccupancyGrid } from "../../lib/graph/OccupancyGrid";
+import { yieldToEventLoop } from "../../lib/yieldToEventLoop";
 import type { GraphEdge, Point, Positions } from "../../types/graph";
 
 const SLICE_DURATION_MS = 12;
@@ -9,7 +10,7 @@ async function runInSlices<Result>(steps: Generator<void, Result>): Promise<Resu
   for (let step = steps.next(); ; step = steps.next()) {
     if (step.done) return step.value;
     if (performance.now() - sliceStartMs < SLICE_DURATION_MS) continue;
-    await new Promise((resolve) => setTimeout(resolve));
+    await yieldToEventLoop();
     sliceStartMs = performance.now();
   }
 }

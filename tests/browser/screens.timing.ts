@@ -1,0 +1,95 @@
+import { fillField, getControl, tapButton, tapControl } from "./support/actions";
+import { expect, test } from "./support/test";
+
+// A benchmark: it prints each step's time, and asserts only that the step reaches its screen.
+
+const CPU_THROTTLING_RATE = 4;
+
+/** Resolves `window.stepDuration` with the time from the next input to the frame that has `marker`. */
+function watchForMarker(marker) {
+  const query = `//*[starts-with(@aria-label, "${marker}") or starts-with(text(), "${marker}")]`;
+  const countMarkers = () => document.evaluate(`count(${query})`, document).numberValue;
+  const initialCount = countMarkers();
+  let startMs;
+  for (const eventName of ["pointerup", "keydown", "input"]) {
+    addEventListener(eventName, (event) => (startMs ??= event.timeStamp), {
+      capture: true,
+      once: true,
+    });
+  }
+  window.stepDuration = new Promise((resolve) => {
+    const observer = new MutationObserver(() => {
+      if (countMarkers() <= initialCount) return;
+      observer.disconnect();
+      requestAnimationFrame(() => setTimeout(() => resolve(performance.now() - startMs)));
+    });
+    observer.observe(document.body, {
+      subtree: true,
+      childList: true,
+      characterData: true,
+      attributeFilter: ["aria-label"],
+    });
+  });
+}
+
+test("screen timings at 10,000 tasks", async ({ page, openApp }) => {
+  await openApp("/", { data: "generated" });
+  await page.getByText("Today’s progress").waitFor();
+  const session = await page.context().newCDPSession(page);
+  await session.send("Emulation.setCPUThrottlingRate", { rate: CPU_THROTTLING_RATE });
+  const durationMsByStep = {};
+
+  /** `control` is located before the clock starts, and tapped unless `sendInput` is given. */
+  async function timeStep(stepName, control, marker, sendInput) {
+    await page.waitForTimeout(1500);
+    const { x, y, width, height } = await control.boundingBox();
+    await page.evaluate(watchForMarker, marker);
+    await (sendInput ? sendInput() : page.touchscreen.tap(x + width / 2, y + height / 2));
+    durationMsByStep[stepName] = Math.round(await page.evaluate(() => window.stepDuration));
+    expect(durationMsByStep[stepName]).toBeGreaterThan(0);
+  }
+
+  const getButton = (name) => getControl(page, "button", name);
+  const getTab = (name) => getControl(page, "tab", name);
+  const firstCard = page.getByRole("button", { name: /priority, / }).first();
+
+  await timeStep("Open a task", firstCard, "Add a subtask");
+  await timeStep("Open the editor", getButton("Edit"), "Edit task");
+  await tapButton(page, "Close");
+  await tapButton(page, "Back");
+  await timeStep("Filter by Ready", getControl(page, "checkbox", "Ready"), "Unblocks");
+  await timeStep(
+    "Complete a task",
+    firstCard.locator("..").getByRole("checkbox"),
+    "Task completed",
+  );
+  await tapControl(page, "checkbox", "All");
+  await fillField(page, "Add a task", "Feed the zebra");
+  await timeStep("Add a task", firstCard, "Undo", () => page.keyboard.press("Enter"));
+  await page.getByRole("searchbox").focus();
+  await timeStep("Search", firstCard, "Feed the zebra", () => page.keyboard.insertText("zebra"));
+  await tapButton(page, "Clear search");
+  await timeStep("Open Graph", getTab("Graph"), "Fit to screen");
+  await timeStep("Open Calendar", getTab("Calendar"), "Tuesday, Jan 12");
+  await timeStep("Open Gantt", getControl(page, "radio", "Gantt"), "Critical path");
+  await timeStep("Open Focus", getTab("Focus"), "Streak");
+  await tapControl(page, "tab", "Tasks");
+  await timeStep("Open Settings", getButton("Settings"), "Sign out");
+  await tapButton(page, "Back");
+  await timeStep("Open Assistant", getButton("Assistant"), "Set up a model");
+  console.table(durationMsByStep);
+});
+
+for (const taskCount of [1000, 10_000, 100_000]) {
+  test(`JavaScript heap of the list at ${taskCount} tasks`, async ({ page, openApp }) => {
+    await openApp("/", { data: "generated", taskCount });
+    await page.reload();
+    await expect(page.getByText("Today’s progress")).toBeVisible();
+    await page.waitForTimeout(2000);
+
+    const session = await page.context().newCDPSession(page);
+    await session.send("HeapProfiler.collectGarbage");
+    const { usedSize } = await session.send("Runtime.getHeapUsage");
+    console.log(`${taskCount} tasks: ${(usedSize / 1e6).toFixed(1)} MB`);
+  });
+}
