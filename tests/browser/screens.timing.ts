@@ -65,7 +65,7 @@ test("screen timings at 10,000 tasks", async ({ page, openApp }) => {
   );
   await tapControl(page, "checkbox", "All");
   await fillField(page, "Add a task", "Feed the zebra");
-  await timeStep("Add a task", firstCard, "Undo", () => page.keyboard.press("Enter"));
+  await timeStep("Add a task", firstCard, "Task added", () => page.keyboard.press("Enter"));
   await page.getByRole("searchbox").focus();
   await timeStep("Search", firstCard, "Feed the zebra", () => page.keyboard.insertText("zebra"));
   await tapButton(page, "Clear search");
