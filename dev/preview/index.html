@@ -27,6 +27,11 @@
         field-sizing: content;
         flex-shrink: 0;
       }
+      /* On a phone, a covered screen keeps its layout and its scroll position. */
+      [aria-hidden="true"][style*="display: none"] {
+        display: flex !important;
+        visibility: hidden;
+      }
       #root {
         display: flex;
         width: 100%;

@@ -3,13 +3,18 @@ import { expect, test } from "./support/test";
 
 // A benchmark: it prints each step's time, and asserts only that the step reaches its screen.
 
-const CPU_THROTTLING_RATE = 4;
+/** On a virtual machine, throttling can slow the page far more than its nominal rate. */
+function timeFixedLoop() {
+  const startMs = performance.now();
+  for (let index = 0; index < 300_000; index++) JSON.stringify({ index });
+  return performance.now() - startMs;
+}
 
-/** Resolves `window.stepDuration` with the time from the next input to the frame that has `marker`. */
+/** Resolves `window.stepDuration` with the time from the next input to the frame that adds `marker`. */
 function watchForMarker(marker) {
-  const query = `//*[starts-with(@aria-label, "${marker}") or starts-with(text(), "${marker}")]`;
-  const countMarkers = () => document.evaluate(`count(${query})`, document).numberValue;
-  const initialCount = countMarkers();
+  const hasMarker = (node) => (node.outerHTML ?? node.textContent).includes(marker);
+  const addsMarker = ({ type, target, addedNodes }) =>
+    type === "childList" ? [...addedNodes].some(hasMarker) : hasMarker(target);
   let startMs;
   for (const eventName of ["pointerup", "keydown", "input"]) {
     addEventListener(eventName, (event) => (startMs ??= event.timeStamp), {
@@ -18,8 +23,8 @@ function watchForMarker(marker) {
     });
   }
   window.stepDuration = new Promise((resolve) => {
-    const observer = new MutationObserver(() => {
-      if (countMarkers() <= initialCount) return;
+    const observer = new MutationObserver((mutations) => {
+      if (!mutations.some(addsMarker)) return;
       observer.disconnect();
       requestAnimationFrame(() => setTimeout(() => resolve(performance.now() - startMs)));
     });
@@ -27,17 +32,15 @@ function watchForMarker(marker) {
       subtree: true,
       childList: true,
       characterData: true,
-      attributeFilter: ["aria-label"],
     });
   });
 }
 
-test("screen timings at 10,000 tasks", async ({ page, openApp }) => {
-  await openApp("/", { data: "generated" });
+async function timeScreens(page, rate) {
   await page.getByText("Today’s progress").waitFor();
   const session = await page.context().newCDPSession(page);
-  await session.send("Emulation.setCPUThrottlingRate", { rate: CPU_THROTTLING_RATE });
-  const durationMsByStep = {};
+  await session.send("Emulation.setCPUThrottlingRate", { rate });
+  const durationMsByStep = { "Fixed loop": Math.round(await page.evaluate(timeFixedLoop)) };
 
   /** `control` is located before the clock starts, and tapped unless `sendInput` is given. */
   async function timeStep(stepName, control, marker, sendInput) {
@@ -78,7 +81,14 @@ test("screen timings at 10,000 tasks", async ({ page, openApp }) => {
   await tapButton(page, "Back");
   await timeStep("Open Assistant", getButton("Assistant"), "Set up a model");
   console.table(durationMsByStep);
-});
+}
+
+for (const rate of [1, 4]) {
+  test(`screen timings at 10,000 tasks with ${rate}x CPU throttling`, async ({ page, openApp }) => {
+    await openApp("/", { data: "generated" });
+    await timeScreens(page, rate);
+  });
+}
 
 for (const taskCount of [1000, 10_000, 100_000]) {
   test(`JavaScript heap of the list at ${taskCount} tasks`, async ({ page, openApp }) => {
