@@ -5,12 +5,19 @@ import type { ServiceContext } from "../context";
 import { executeStatements, insertUntypedRows } from "../database/statements";
 import { runTransaction } from "../database/transaction";
 
+/** These columns have no constraint, and are most of the bytes to insert. */
+const DRY_RUN_OVERRIDES = { tasks: { body: "", searchText: "" } };
+
 export async function insertBackupRows(
   { database, accountId }: ServiceContext,
   rowsByTable: RowsByTable,
+  overridesByTable: Record<string, Record<string, string>> = {},
 ) {
   for (const [tableName, rows] of rowsByTable) {
-    await insertUntypedRows(database, tableName, rows, { accountId });
+    await insertUntypedRows(database, tableName, rows, {
+      accountId,
+      ...overridesByTable[tableName],
+    });
   }
 }
 
@@ -35,7 +42,7 @@ export function checkConstraints(context: ServiceContext, rowsByTable: RowsByTab
     const { database } = context;
     await executeStatements(database, ["savepoint dryRun"]);
     try {
-      await insertBackupRows(await insertEmptyAccount(context), rowsByTable);
+      await insertBackupRows(await insertEmptyAccount(context), rowsByTable, DRY_RUN_OVERRIDES);
     } catch (error) {
       if (!String(error).includes("constraint failed")) throw error;
       throw createInvalidBackupError("a row violates a constraint", error);
