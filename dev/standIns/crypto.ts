@@ -1,9 +1,10 @@
+import { toTimeOrderedUuid } from "../../lib/toTimeOrderedUuid";
 import type { CryptoAdapter } from "../../types/adapters";
 
 /** Real PBKDF2 through Web Crypto, with few iterations to keep tests quick. */
 export const webCrypto: CryptoAdapter = {
   hashIterationCount: 1000,
-  createId: () => crypto.randomUUID(),
+  createId: () => toTimeOrderedUuid(crypto.randomUUID(), Date.now()),
   createRandomBytes: (byteCount) => crypto.getRandomValues(new Uint8Array(byteCount)),
   async deriveKey(secret, salt, iterations) {
     const encoder = new TextEncoder();
