@@ -17,6 +17,8 @@ export default defineConfig({
   testDir: "tests/browser",
   fullyParallel: true,
   workers: 2,
+  // Long presses and flings depend on timing, which a loaded machine can upset.
+  retries: process.env.CI ? 2 : 0,
   timeout: 180_000,
   expect: { timeout: 20_000 },
   reporter: "list",

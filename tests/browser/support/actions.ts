@@ -1,3 +1,5 @@
+import { waitForIdleDatabase } from "./databaseActivity";
+
 /** A string `name` must match the whole accessible name. */
 export function getControl(page, role, name) {
   return page.getByRole(role, { name, exact: true });
@@ -29,7 +31,9 @@ export function setFailingNames(page, names) {
   return page.evaluate((names) => window.standIns.failures.setFailingNames(names), names);
 }
 
+/** Waits first for pending reloads, which can move the element. */
 export async function getCenter(locator) {
+  await waitForIdleDatabase(locator.page());
   const { x, y, width, height } = await locator.boundingBox();
   return { x: x + width / 2, y: y + height / 2 };
 }

@@ -1,6 +1,7 @@
 import AxeBuilder from "@axe-core/playwright";
 import { test as baseTest, expect } from "@playwright/test";
 import { i18n } from "../../../locales/i18n";
+import { trackDatabaseActivity, waitForIdleDatabase } from "./databaseActivity";
 import { scaleText } from "./scaleText";
 
 export { expect };
@@ -29,6 +30,7 @@ export const test = baseTest.extend({
     });
     const session = await page.context().newCDPSession(page);
     await session.send("Emulation.setSafeAreaInsetsOverride", { insets: PHONE_INSETS });
+    await page.addInitScript(trackDatabaseActivity);
     await provide(page);
     expect(faults).toEqual([]);
   },
@@ -56,7 +58,8 @@ export const test = baseTest.extend({
   /** Names the current state: a screenshot project saves it, and the audit project scans it. */
   captureState: async ({ page }, provide, { project }) =>
     provide(async (stateName) => {
-      await page.waitForTimeout(400);
+      await page.waitForTimeout(300);
+      await waitForIdleDatabase(page);
       if (project.name === "audit") return auditAccessibility(page, stateName);
 
       const variant = project.name.replace("screenshots-", "");
