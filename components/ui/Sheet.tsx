@@ -66,21 +66,29 @@ function SheetPanel({
       dragOffset.set(withTiming(0));
     });
 
+  // `entering` ends on the frame that its view had at mount. The panel's frame changes with the
+  // keyboard and with loaded content, so the animation belongs on a view that fills the screen.
   return (
-    <KeyboardAvoidingView
-      behavior="padding"
+    <Animated.View
+      entering={SlideInDown.duration(TRANSITION_DURATION_MS)}
       pointerEvents="box-none"
-      keyboardVerticalOffset={SPACING.md - Math.max(insets.bottom, SPACING.md)}
-      style={[styles.container, { paddingTop: insets.top + SPACING.xl }]}
+      style={layout.fill}
     >
-      <Animated.View
-        entering={SlideInDown.duration(TRANSITION_DURATION_MS)}
-        style={[styles.slider, isFullHeight && layout.grow]}
+      <KeyboardAvoidingView
+        behavior="padding"
+        pointerEvents="box-none"
+        keyboardVerticalOffset={SPACING.md - Math.max(insets.bottom, SPACING.md)}
+        style={[styles.container, { paddingTop: insets.top + SPACING.xl }]}
       >
         <Animated.View
           role="dialog"
           aria-label={title}
-          style={[styles.panel, { paddingBottom: Math.max(insets.bottom, SPACING.md) }, dragStyle]}
+          style={[
+            styles.panel,
+            isFullHeight && layout.grow,
+            { paddingBottom: Math.max(insets.bottom, SPACING.md) },
+            dragStyle,
+          ]}
         >
           <GestureDetector gesture={dragGesture}>
             <View collapsable={false} style={styles.titles}>
@@ -101,8 +109,8 @@ function SheetPanel({
           </ScrollView>
           {footer && <View style={[layout.buttonGroup, layout.screenMargin]}>{footer}</View>}
         </Animated.View>
-      </Animated.View>
-    </KeyboardAvoidingView>
+      </KeyboardAvoidingView>
+    </Animated.View>
   );
 }
 
@@ -112,10 +120,10 @@ const useStyles = createStyleHook((colors) => ({
     alignItems: "center",
     justifyContent: "flex-end",
   },
-  slider: { flexShrink: 1, width: "100%", maxWidth: MAX_CONTENT_WIDTH },
   panel: {
-    flexGrow: 1,
     flexShrink: 1,
+    width: "100%",
+    maxWidth: MAX_CONTENT_WIDTH,
     gap: SPACING.sm,
     borderTopLeftRadius: RADIUS.sheet,
     borderTopRightRadius: RADIUS.sheet,
