@@ -3,6 +3,7 @@ import { StyleSheet, TextInput, type TextInputProps } from "react-native";
 import { FONT_FAMILY, TEXT_STYLES, type TextVariant } from "../../constants/design/tokens";
 import { useColors } from "../../contexts/ThemeContext";
 import { MAX_FONT_SCALE } from "./Text";
+import { useRetainedText } from "./useRetainedText";
 
 /** `maxLength` interrupts Chinese composition on iOS, so lengths are validated on submit. */
 export interface InputProps extends Omit<TextInputProps, "maxLength"> {
@@ -14,6 +15,7 @@ export interface InputProps extends Omit<TextInputProps, "maxLength"> {
 /** A text input with no frame. Prefer `defaultValue`: rewriting `value` interrupts composition. */
 export function Input({ label, variant = "body", style, ...props }: InputProps) {
   const colors = useColors();
+  const retainedTextProps = useRetainedText(props, colors.text);
   // On iOS, a line height moves the text of a single-line input off center.
   const { lineHeight, ...textStyle } = TEXT_STYLES[variant];
   return (
@@ -30,6 +32,7 @@ export function Input({ label, variant = "body", style, ...props }: InputProps) 
         style,
       ]}
       {...props}
+      {...retainedTextProps}
     />
   );
 }
