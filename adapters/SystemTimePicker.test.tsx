@@ -1,5 +1,5 @@
 import DateTimePicker from "@react-native-community/datetimepicker";
-import { render } from "@testing-library/react-native";
+import { render, screen } from "@testing-library/react-native";
 import { SystemTimePicker } from "./SystemTimePicker";
 
 jest.mock("@react-native-community/datetimepicker", () => jest.fn(() => null));
@@ -18,6 +18,24 @@ test("opens at the given local time", () => {
 
 test("reports the picked local time as HH:mm", () => {
   const { onChange, pickerProps } = renderPicker();
+
+  pickerProps.onValueChange({}, new Date(2001, 0, 10, 17, 5));
+
+  expect(onChange).toHaveBeenCalledWith("17:05");
+});
+
+test("keeps the library's callbacks across renders", () => {
+  const { onValueChange, onDismiss } = renderPicker().pickerProps;
+
+  screen.rerender(<SystemTimePicker time="08:05" onChange={jest.fn()} onDismiss={jest.fn()} />);
+
+  expect(DateTimePicker.mock.lastCall[0]).toMatchObject({ onValueChange, onDismiss });
+});
+
+test("reports the picked time to the latest onChange", () => {
+  const { pickerProps } = renderPicker();
+  const onChange = jest.fn();
+  screen.rerender(<SystemTimePicker time="08:05" onChange={onChange} onDismiss={jest.fn()} />);
 
   pickerProps.onValueChange({}, new Date(2001, 0, 10, 17, 5));
 
