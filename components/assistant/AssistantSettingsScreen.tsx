@@ -61,7 +61,7 @@ function ConfigEditor({ config }: { config: AssistantConfig | null }) {
             icon={Power}
             title={t("assistant.settings.turnOff")}
             titleColor="danger"
-            onPress={form.confirmAndTurnOff}
+            onPress={form.confirmAndDisableAssistant}
           />
         </ListCard>
       )}

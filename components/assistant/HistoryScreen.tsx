@@ -38,7 +38,7 @@ export function HistoryScreen() {
   const { rowLimit, loadNextPage } = useRowLimit();
   const conversationsQuery = useConversations(rowLimit);
 
-  async function confirmAndDelete(
+  async function confirmAndDeleteConversations(
     title: string,
     write: (context: ServiceContext) => Promise<void>,
   ) {
@@ -67,7 +67,7 @@ export function HistoryScreen() {
           icon={Trash}
           label={t("assistant.history.delete", { title })}
           onPress={() =>
-            confirmAndDelete(t("assistant.history.deleteTitle"), (context) =>
+            confirmAndDeleteConversations(t("assistant.history.deleteTitle"), (context) =>
               deleteConversation(context, id),
             )
           }
@@ -85,7 +85,10 @@ export function HistoryScreen() {
             isCompact
             label={t("assistant.history.deleteAll")}
             onPress={() =>
-              void confirmAndDelete(t("assistant.history.deleteAllTitle"), deleteAllConversations)
+              void confirmAndDeleteConversations(
+                t("assistant.history.deleteAllTitle"),
+                deleteAllConversations,
+              )
             }
           />
         )}

@@ -49,7 +49,7 @@ function ReplyActions({ conversationId, turn }: TurnProps) {
         {...iconProps}
         icon={Trash}
         label={t("assistant.reply.delete")}
-        onPress={actions.confirmAndDelete}
+        onPress={actions.confirmAndDeleteTurn}
       />
       <View style={layout.grow} />
       {turn.kind !== "split" &&

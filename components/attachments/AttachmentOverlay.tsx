@@ -28,14 +28,14 @@ export function AttachmentOverlay({ attachment, onRemove, onClose }: AttachmentO
     onClose,
   };
 
-  function removeAndClose() {
+  function removeAttachment() {
     onClose();
     return onRemove(attachment);
   }
 
   const actions: MenuItem[] = [
     { title: t("attachments.share"), icon: Share, onPress: () => shareFile(attachment) },
-    { title: t("common.remove"), icon: Trash, isDestructive: true, onPress: removeAndClose },
+    { title: t("common.remove"), icon: Trash, isDestructive: true, onPress: removeAttachment },
   ];
   if (!isImage(attachment)) return <MenuSheet {...headerProps} items={actions} />;
 

@@ -63,7 +63,7 @@ export function LogEntrySheet({ taskId, entry, onClose }: LogEntrySheetProps) {
     });
   }
 
-  async function closeUnlessKept() {
+  async function requestClose() {
     const isUnchanged = noteInput.getContent().text.trim() === initialText;
     if (isUnchanged || (await requestConfirmation(getDiscardRequest(t)))) onClose();
   }
@@ -71,7 +71,7 @@ export function LogEntrySheet({ taskId, entry, onClose }: LogEntrySheetProps) {
   return (
     <Sheet
       title={t(entry ? "detail.log.edit" : "detail.log.add")}
-      onClose={closeUnlessKept}
+      onClose={requestClose}
       footer={
         <>
           {entry && (

@@ -30,7 +30,7 @@ function AttachButton({ onPick }: { onPick: BodyEditor["attachFile"] }) {
   const [isOpen, setIsOpen] = useState(false);
   const [isAttaching, setIsAttaching] = useState(false);
 
-  async function pickAndAttach(method: PickMethod) {
+  async function attachPickedFile(method: PickMethod) {
     setIsAttaching(true);
     const file = await pickFile(method);
     if (file) await onPick(file);
@@ -54,12 +54,12 @@ function AttachButton({ onPick }: { onPick: BodyEditor["attachFile"] }) {
             {
               title: t("attachments.photo"),
               icon: ImageIcon,
-              onPress: () => pickAndAttach("pickImage"),
+              onPress: () => attachPickedFile("pickImage"),
             },
             {
               title: t("attachments.file"),
               icon: FileText,
-              onPress: () => pickAndAttach("pickFile"),
+              onPress: () => attachPickedFile("pickFile"),
             },
           ]}
           onClose={() => setIsOpen(false)}

@@ -68,7 +68,7 @@ export function SwipeRow({ itemId, leftAction, rightAction, isDisabled, children
     [offset, itemId, isDisabled],
   );
 
-  function animateTo(targetOffset: number) {
+  function animateOffset(targetOffset: number) {
     offset.set(
       withTiming(targetOffset, { duration: TRANSITION_DURATION_MS }, (isFinished) => {
         if (isFinished) scheduleOnRN(setDirection, Math.sign(targetOffset));
@@ -77,14 +77,15 @@ export function SwipeRow({ itemId, leftAction, rightAction, isDisabled, children
   }
 
   function runAction(action: SwipeAction) {
-    animateTo(0);
+    animateOffset(0);
     return action.onPress();
   }
 
   function finishSwipe(distance: number) {
     if (Math.abs(distance) > FULL_SWIPE_DISTANCE)
       runAction(distance > 0 ? leftAction : rightAction);
-    else animateTo(Math.abs(distance) > ACTION_WIDTH / 2 ? Math.sign(distance) * ACTION_WIDTH : 0);
+    else
+      animateOffset(Math.abs(distance) > ACTION_WIDTH / 2 ? Math.sign(distance) * ACTION_WIDTH : 0);
   }
 
   const swipeGesture = Gesture.Pan()
@@ -112,7 +113,7 @@ export function SwipeRow({ itemId, leftAction, rightAction, isDisabled, children
             <Pressable
               role="button"
               aria-label={t("common.cancel")}
-              onPress={() => animateTo(0)}
+              onPress={() => animateOffset(0)}
               style={StyleSheet.absoluteFill}
             />
           )}

@@ -80,7 +80,7 @@ export function useConfigForm(config: AssistantConfig | null) {
     });
   }
 
-  async function confirmAndTurnOff() {
+  async function confirmAndDisableAssistant() {
     const isConfirmed = await requestConfirmation({
       title: t("assistant.settings.turnOffTitle"),
       message: t("assistant.settings.turnOffMessage"),
@@ -95,7 +95,7 @@ export function useConfigForm(config: AssistantConfig | null) {
     checkResult: checkResult?.inputJson === inputJson ? checkResult : null,
     models,
     closeModels: () => setModels(null),
-    confirmAndTurnOff,
+    confirmAndDisableAssistant,
     getErrorMessage: (name: keyof ConfigInput | "root") =>
       getFieldErrorMessage(form.formState.errors[name]),
     setField(name: keyof ConfigInput, value: string) {

@@ -24,7 +24,7 @@ export function useTurnActions(conversationId: string, turn: ChatTurn) {
       runAction((context) => saveReplyAsTask(context, turn), {
         successMessage: t("assistant.reply.saved"),
       }),
-    async confirmAndDelete() {
+    async confirmAndDeleteTurn() {
       const isConfirmed = await requestConfirmation({
         title: t("assistant.reply.deleteTitle"),
         message: t("assistant.reply.deleteMessage"),

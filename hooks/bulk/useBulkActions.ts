@@ -54,7 +54,7 @@ export function useBulkActions({ selectedIds, clearSelection }: TaskSelection) {
     });
   }
 
-  async function confirmAndComplete() {
+  async function confirmAndCompleteTasks() {
     const chosenIds = await chooseTasksToComplete();
     if (!chosenIds || !(await confirmOverride(chosenIds))) return;
     if (chosenIds.length === 0) return showToast({ message: t("bulk.toasts.alreadyDone") });
@@ -70,7 +70,7 @@ export function useBulkActions({ selectedIds, clearSelection }: TaskSelection) {
 
   return {
     reschedulePrompt,
-    completeSelection: () => confirmAndComplete().catch(showErrorToast),
+    completeSelection: () => confirmAndCompleteTasks().catch(showErrorToast),
     setDueDate: (dueDate: CalendarDate | null) => rescheduleTasks(taskIds, dueDate),
     setPriority: (priority: Priority) =>
       runAction((context) => classifyTasks(context, taskIds, { priority }), updateOptions),

@@ -63,7 +63,7 @@ export function useTaskCompletion() {
       });
     }
 
-    async function confirmAndComplete(task: TaskSummary, occurrenceDate?: CalendarDate) {
+    async function confirmAndCompleteTask(task: TaskSummary, occurrenceDate?: CalendarDate) {
       if (task.isBlocked && !(await confirmOverride(task))) return;
       const shouldCompleteSubtasks = await askAboutSubtasks(task);
       if (shouldCompleteSubtasks === null) return;
@@ -82,7 +82,7 @@ export function useTaskCompletion() {
 
     /** `occurrenceDate` selects an occurrence other than a repeating task's current one. */
     async function toggleDone(task: TaskSummary, occurrenceDate?: CalendarDate) {
-      if (!task.isDone) return confirmAndComplete(task, occurrenceDate).catch(showErrorToast);
+      if (!task.isDone) return confirmAndCompleteTask(task, occurrenceDate).catch(showErrorToast);
       await runAction((context) => reopenTask(context, task.id, occurrenceDate), {
         successMessage: t("tasks.toasts.reopened"),
         onSuccess: waitForCheckAnimation,
