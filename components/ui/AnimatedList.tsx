@@ -1,53 +1,58 @@
 import { FlashList, type FlashListProps, type FlashListRef } from "@shopify/flash-list";
-import { Component, createRef } from "react";
-import { LayoutAnimation } from "react-native";
-import { useReducedMotion } from "react-native-reanimated";
+import { useEffect, useRef, useState } from "react";
 import { TRANSITION_DURATION_MS } from "../../constants/design/tokens";
+import { AnimatedCell, RowChangeContext, type RowChange } from "./AnimatedCell";
 
-const ROW_ANIMATION = LayoutAnimation.create(TRANSITION_DURATION_MS, "easeInEaseOut", "opacity");
 /** A larger change, such as a new page or filter, is not animated. */
 const MAX_ANIMATED_ROW_COUNT = 8;
 
-interface Item {
-  id: string;
-}
-
-interface AnimatedListProps<ListItem> extends FlashListProps<ListItem> {
-  data: readonly ListItem[];
+interface AnimatedListProps<Item> extends FlashListProps<Item> {
+  data: readonly Item[];
   /** The list scrolls to the top when this changes. */
   resetKey?: string;
 }
 
-function isSmallChange(previousItems: readonly Item[], items: readonly Item[]): boolean {
-  const previousIds = previousItems.map((item) => item.id);
-  const ids = items.map((item) => item.id);
-  const changedCount = 2 * new Set([...previousIds, ...ids]).size - previousIds.length - ids.length;
-  return previousIds.join() !== ids.join() && changedCount <= MAX_ANIMATED_ROW_COUNT;
+function describeChange(previousIds: string[], itemIds: string[]): RowChange {
+  const previousIdSet = new Set(previousIds);
+  const addedIds = itemIds.filter((id) => !previousIdSet.has(id));
+  const removedCount = previousIds.length + addedIds.length - itemIds.length;
+  return {
+    itemIds,
+    addedIds,
+    isAnimated: addedIds.length + removedCount <= MAX_ANIMATED_ROW_COUNT,
+  };
 }
 
-type MotionListProps<ListItem> = AnimatedListProps<ListItem> & { isMotionReduced: boolean };
+/** Returns the latest change of `itemIds`. It is animated for one transition, so scrolling is not. */
+function useRowChange(itemIds: string[]): RowChange {
+  const [change, setChange] = useState<RowChange>({ itemIds, addedIds: [], isAnimated: false });
+  if (change.itemIds.join() !== itemIds.join()) setChange(describeChange(change.itemIds, itemIds));
 
-/** A class, because FlashList must be prepared before it renders the new rows, and no hook runs then. */
-class MotionList<ListItem extends Item> extends Component<MotionListProps<ListItem>> {
-  private readonly listRef = createRef<FlashListRef<ListItem>>();
+  useEffect(() => {
+    if (!change.isAnimated) return;
+    const timeoutId = setTimeout(
+      () => setChange({ ...change, isAnimated: false }),
+      TRANSITION_DURATION_MS,
+    );
+    return () => clearTimeout(timeoutId);
+  }, [change]);
+  return change;
+}
 
-  override shouldComponentUpdate({ data, isMotionReduced }: MotionListProps<ListItem>) {
-    if (!isMotionReduced && isSmallChange(this.props.data, data)) {
-      this.listRef.current?.prepareForLayoutAnimationRender();
-      LayoutAnimation.configureNext(ROW_ANIMATION);
-    }
-    return true;
-  }
+/** A recycling list in which new rows fade in and the others slide to their new positions. */
+export function AnimatedList<Item extends { id: string }>({
+  resetKey,
+  ...listProps
+}: AnimatedListProps<Item>) {
+  const listRef = useRef<FlashListRef<Item>>(null);
+  const change = useRowChange(listProps.data.map((item) => item.id));
+  useEffect(() => listRef.current?.scrollToTop({ animated: false }), [resetKey]);
 
-  override componentDidUpdate({ resetKey }: MotionListProps<ListItem>) {
-    if (resetKey !== this.props.resetKey) this.listRef.current?.scrollToTop({ animated: false });
-  }
-
-  override render() {
-    const { resetKey: _resetKey, isMotionReduced: _isMotionReduced, ...listProps } = this.props;
-    return (
+  return (
+    <RowChangeContext value={change}>
       <FlashList
-        ref={this.listRef}
+        ref={listRef}
+        CellRendererComponent={AnimatedCell}
         keyExtractor={(item) => item.id}
         onEndReachedThreshold={1}
         keyboardDismissMode="on-drag"
@@ -55,11 +60,6 @@ class MotionList<ListItem extends Item> extends Component<MotionListProps<ListIt
         maintainVisibleContentPosition={{ disabled: true }}
         {...listProps}
       />
-    );
-  }
-}
-
-/** A recycling list whose rows animate in, out and to their new positions. */
-export function AnimatedList<ListItem extends Item>(props: AnimatedListProps<ListItem>) {
-  return <MotionList {...props} isMotionReduced={useReducedMotion()} />;
+    </RowChangeContext>
+  );
 }

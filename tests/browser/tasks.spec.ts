@@ -107,3 +107,18 @@ test("a full swipe to the left deletes a task without a tap", async ({ page, ope
 
   await expect(page.getByText("Moved to the recycle bin")).toBeVisible();
 });
+
+test("the next row slides into the gap that a completed task leaves", async ({ page, openApp }) => {
+  await openApp();
+  const nextRow = getRow(page, "Read chapter 6");
+  await nextRow.evaluate((element) => {
+    window.rowTops = new Set();
+    const recordTop = () => window.rowTops.add(element.getBoundingClientRect().top);
+    new MutationObserver(recordTop).observe(document.body, { subtree: true, attributes: true });
+  });
+
+  await tapControl(page, "checkbox", "Draft slides");
+
+  // A jump would give only the first and the last position.
+  await expect.poll(() => page.evaluate(() => window.rowTops.size)).toBeGreaterThan(2);
+});
