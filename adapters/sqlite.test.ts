@@ -37,3 +37,11 @@ test("rejects with the library's error if the database cannot be opened", async 
 
   await expect(sqliteAdapter.openConnection()).rejects.toThrow("unable to open");
 });
+
+test("replaces U+0000, at which iOS would cut the text", async () => {
+  const connection = await sqliteAdapter.openConnection();
+
+  await connection.executeQuery("select ?, ?", ["before\0after", 1]);
+
+  expect(nativeDatabase.getAllAsync).toHaveBeenCalledWith("select ?, ?", ["before\uFFFDafter", 1]);
+});

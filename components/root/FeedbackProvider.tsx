@@ -78,7 +78,7 @@ export function FeedbackProvider({ children }: { children: ReactNode }) {
   function renderToast(hasOverlay: boolean) {
     if (!toast) return null;
     const action = toast.action && { ...toast.action, onPress: runToastAction };
-    return <Toast {...toast} action={action} isAtTop={hasOverlay} />;
+    return <Toast key={toast.message} {...toast} action={action} isAtTop={hasOverlay} />;
   }
 
   return (

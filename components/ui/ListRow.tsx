@@ -40,21 +40,23 @@ export function ListRow(props: ListRowProps) {
     <>
       {leading}
       {icon && <Icon icon={icon} color={iconColor ?? titleColor} />}
-      <View style={styles.texts}>
-        <Text color={titleColor} numberOfLines={3}>
-          {title}
-        </Text>
-        {!!subtitle && (
-          <Text variant="caption" color="hint">
-            {subtitle}
+      <View style={styles.textsAndValue}>
+        <View style={styles.texts}>
+          <Text color={titleColor} numberOfLines={3}>
+            {title}
+          </Text>
+          {!!subtitle && (
+            <Text variant="caption" color="hint">
+              {subtitle}
+            </Text>
+          )}
+        </View>
+        {!!value && (
+          <Text color="hint" numberOfLines={2} style={styles.value}>
+            {value}
           </Text>
         )}
       </View>
-      {!!value && (
-        <Text color="hint" numberOfLines={2} style={styles.value}>
-          {value}
-        </Text>
-      )}
       {trailing}
       {hasChevron && <Icon icon={ChevronRight} size={18} color="hint" />}
     </>
@@ -70,6 +72,15 @@ export function ListRow(props: ListRowProps) {
 
 const styles = StyleSheet.create({
   row: { minHeight: 48, flexDirection: "row", alignItems: "center", gap: SPACING.md },
-  texts: { flex: 1, paddingVertical: SPACING.sm },
-  value: { maxWidth: "45%", marginRight: -SPACING.xs, textAlign: "right" },
+  // With large text, the value moves below the title so that no word is broken.
+  textsAndValue: {
+    flex: 1,
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    columnGap: SPACING.md,
+    paddingVertical: SPACING.sm,
+  },
+  texts: { flexGrow: 1, maxWidth: "100%" },
+  value: { maxWidth: "100%", marginRight: -SPACING.xs },
 });
