@@ -46,7 +46,8 @@ function createPlatformProject(platform) {
 }
 
 module.exports = {
-  testTimeout: 180_000,
+  // With a cold cache, the first screen test compiles the whole app.
+  testTimeout: 400_000,
   workerIdleMemoryLimit: "1500MB",
   projects: [
     {

@@ -31,7 +31,6 @@ export function TaskHeaderActions({ task }: { task: Task }) {
       icon: task.isPinned ? PinOff : Pin,
       onPress: () => actions.togglePinned(task),
     },
-    { title: t("assistant.split.action"), icon: Sparkles, onPress: () => openTaskSplit(task.id) },
   ];
   if (isRepeatKind(task.scheduleKind) && effectiveDate) {
     menuItems.push({
@@ -60,6 +59,11 @@ export function TaskHeaderActions({ task }: { task: Task }) {
 
   return (
     <>
+      <IconButton
+        icon={Sparkles}
+        label={t("assistant.split.action")}
+        onPress={() => openTaskSplit(task.id)}
+      />
       <IconButton icon={Pencil} label={t("common.edit")} onPress={() => openTaskEditor(task.id)} />
       <IconButton icon={Ellipsis} label={t("common.more")} onPress={() => setIsMenuOpen(true)} />
       {isMenuOpen && (

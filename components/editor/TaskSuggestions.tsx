@@ -50,6 +50,7 @@ export function TaskSuggestions({ noteInput, trigger }: SuggestionProps) {
         <CompactTaskRow
           key={task.id}
           task={task}
+          searchText={trigger.query}
           subtitle={countTitle(task.title) > 1 ? describeSchedule(task, t, dates) : undefined}
           trailing={<Badge {...getCategoryBadge(task.category, t)} />}
           onPress={() => insertLink({ title: task.title, taskId: task.id })}

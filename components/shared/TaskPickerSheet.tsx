@@ -51,6 +51,7 @@ export function TaskPickerSheet(props: TaskPickerSheetProps) {
           <CompactTaskRow
             key={task.id}
             task={task}
+            searchText={searchText}
             subtitle={`${describeSchedule(task, t, dates)} · ${t(`tasks.categories.${task.category}`)}`}
             role="checkbox"
             aria-checked={selectedTaskIds.includes(task.id)}

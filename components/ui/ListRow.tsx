@@ -3,6 +3,7 @@ import ChevronRight from "lucide-react-native/icons/chevron-right";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { SPACING, type ColorName } from "../../constants/design/tokens";
+import { HighlightedText } from "./HighlightedText";
 import { Icon } from "./Icon";
 import { Text } from "./Text";
 import { Touchable, type TouchableProps } from "./Touchable";
@@ -12,6 +13,8 @@ export interface ListRowProps extends Pick<
   "onPress" | "role" | "aria-checked" | "aria-label" | "disabled"
 > {
   title: string;
+  /** The part of `title` to highlight. */
+  searchText?: string;
   subtitle?: string;
   titleColor?: ColorName;
   icon?: LucideIcon;
@@ -26,6 +29,7 @@ export interface ListRowProps extends Pick<
 export function ListRow(props: ListRowProps) {
   const {
     title,
+    searchText,
     subtitle,
     titleColor,
     icon,
@@ -43,7 +47,7 @@ export function ListRow(props: ListRowProps) {
       <View style={styles.textsAndValue}>
         <View style={styles.texts}>
           <Text color={titleColor} numberOfLines={3}>
-            {title}
+            {searchText ? <HighlightedText text={title} query={searchText} /> : title}
           </Text>
           {!!subtitle && (
             <Text variant="caption" color="hint">

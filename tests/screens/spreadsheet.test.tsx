@@ -1,6 +1,12 @@
-import { screen } from "@testing-library/react-native";
+import { fireEvent, screen } from "@testing-library/react-native";
 import { listExportTasks } from "../../services/spreadsheet/listExportTasks";
-import { createSignedInDevice, pressButton, pressControl, renderApp } from "../support/screens";
+import {
+  advanceTimers,
+  createSignedInDevice,
+  pressButton,
+  pressControl,
+  renderApp,
+} from "../support/screens";
 import { addTask } from "../support/services";
 import { importContent, parseTitles, queuePickedFile } from "../support/spreadsheet";
 
@@ -33,6 +39,18 @@ test("cancelling the preview creates nothing", async () => {
   await pressButton("Cancel");
 
   expect(await listExportTasks(device.context)).toEqual([]);
+});
+
+test("a double tap on Import creates each task once", async () => {
+  const device = await createSignedInDevice();
+  await openFile(device, "clean.xlsx");
+  const importButton = screen.getByRole("button", { name: "Import 3 tasks" });
+
+  fireEvent.press(importButton);
+  fireEvent.press(importButton);
+  await advanceTimers();
+
+  expect(await listExportTasks(device.context)).toHaveLength(3);
 });
 
 test("imports ambiguous dates in the order that the user picks", async () => {
