@@ -13,7 +13,7 @@ import type { CameraPreviewHandle } from "../../types/adapters/capture";
 import { IconButton } from "../ui/IconButton";
 import { layout } from "../ui/layout";
 import { Text } from "../ui/Text";
-import { RoundButton } from "./RoundButton";
+import { RoundButton } from "../ui/RoundButton";
 
 /** Clockwise from the top left. */
 const CORNER_POSITIONS = [

@@ -20,7 +20,7 @@ import { useDockedPanelStyle } from "../ui/useDockedPanelStyle";
 import { CaptureChips } from "./CaptureChips";
 import { CaptureSheet, type CaptureSheetName } from "./CaptureSheet";
 import { KeyboardDock } from "./KeyboardDock";
-import { RoundButton } from "./RoundButton";
+import { RoundButton } from "../ui/RoundButton";
 
 interface CaptureBarProps {
   defaults: CaptureDefaults;

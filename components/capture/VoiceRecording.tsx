@@ -15,7 +15,7 @@ import type { Dictation } from "../../hooks/capture/useDictation";
 import { layout } from "../ui/layout";
 import { Text } from "../ui/Text";
 import { useAnnouncement } from "../ui/useAnnouncement";
-import { RoundButton } from "./RoundButton";
+import { RoundButton } from "../ui/RoundButton";
 
 const PULSE_DURATION_MS = 800;
 
