@@ -2,6 +2,8 @@
 import "@expo/metro-runtime";
 import { registerApp } from "../components/root/registerApp";
 import { createPreviewPlatform } from "./preview/createPreviewPlatform";
+import { ignoreClicksAfterDrags } from "./preview/ignoreClicksAfterDrags";
 import { loadFonts } from "./preview/loadFonts";
 
+ignoreClicksAfterDrags();
 void loadFonts().then(() => registerApp(createPreviewPlatform()));
