@@ -13,6 +13,14 @@ export async function listAccounts({ database }: DeviceContext): Promise<Account
   return rows.map((row) => ({ ...row, shouldStaySignedIn: row.shouldStaySignedIn === 1 }));
 }
 
+export function getAccountRow({ database, accountId }: ServiceContext) {
+  return database
+    .selectFrom("accounts")
+    .selectAll()
+    .where("id", "=", accountId)
+    .executeTakeFirstOrThrow();
+}
+
 export async function updateAccountRow(
   { database, accountId }: ServiceContext,
   columns: Updateable<Tables["accounts"]>,

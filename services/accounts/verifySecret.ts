@@ -2,7 +2,7 @@ import { normalizeRecoveryCode } from "../../lib/accounts/recoveryCode";
 import { getRemainingDelaySeconds } from "../../lib/accounts/signInDelay";
 import { AppError } from "../../lib/AppError";
 import { getCurrentInstant, type ServiceContext } from "../context";
-import { updateAccountRow } from "./accountRows";
+import { getAccountRow, updateAccountRow } from "./accountRows";
 import { isMatchingSecret } from "./secretHash";
 
 const SECRET_FIELDS = {
@@ -32,13 +32,9 @@ async function verifySecret(
   field: keyof typeof SECRET_FIELDS,
   secret: string,
 ): Promise<void> {
-  const { database, adapters, accountId } = context;
+  const { adapters, accountId } = context;
   const { hashColumn, saltColumn, messageKey } = SECRET_FIELDS[field];
-  const account = await database
-    .selectFrom("accounts")
-    .selectAll()
-    .where("id", "=", accountId)
-    .executeTakeFirstOrThrow();
+  const account = await getAccountRow(context);
 
   const delaySeconds = getRemainingDelaySeconds(account, adapters.clock.getNow());
   if (delaySeconds > 0) throw createDelayError(delaySeconds, field);

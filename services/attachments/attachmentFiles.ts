@@ -4,6 +4,7 @@ import { AppError } from "../../lib/AppError";
 import { getFileExtension, toSafeFileName } from "../../lib/attachments/attachment";
 import type { PickedFile } from "../../types/adapters/files";
 import type { Attachment } from "../../types/notes";
+import { listAccounts } from "../accounts/accountRows";
 import type { DeviceContext, ServiceContext } from "../context";
 import { runTransaction } from "../database/transaction";
 import { listRestorableAttachmentPaths } from "../database/undoLog";
@@ -125,10 +126,7 @@ export async function sweepAfterCommit(context: ServiceContext): Promise<void> {
 }
 
 export async function sweepAllAccounts(deviceContext: DeviceContext): Promise<void> {
-  for (const account of await deviceContext.database
-    .selectFrom("accounts")
-    .select("id")
-    .execute()) {
+  for (const account of await listAccounts(deviceContext)) {
     await sweepAttachmentFiles({ ...deviceContext, accountId: account.id });
   }
 }

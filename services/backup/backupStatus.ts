@@ -1,15 +1,14 @@
 import { subDays } from "date-fns/subDays";
 import { BACKUP_SUGGESTION_DAY_COUNT } from "../../constants/backup";
-import { updateAccountRow } from "../accounts/accountRows";
+import { getAccountRow, updateAccountRow } from "../accounts/accountRows";
 import { getCurrentInstant, type ServiceContext } from "../context";
 
-export async function getBackupStatus({ database, adapters, accountId }: ServiceContext) {
-  const { lastBackupAt, firstUnsavedChangeAt } = await database
-    .selectFrom("accounts")
-    .select(["lastBackupAt", "firstUnsavedChangeAt"])
-    .where("id", "=", accountId)
-    .executeTakeFirstOrThrow();
-  const cutoff = subDays(adapters.clock.getNow(), BACKUP_SUGGESTION_DAY_COUNT).toISOString();
+export async function getBackupStatus(context: ServiceContext) {
+  const { lastBackupAt, firstUnsavedChangeAt } = await getAccountRow(context);
+  const cutoff = subDays(
+    context.adapters.clock.getNow(),
+    BACKUP_SUGGESTION_DAY_COUNT,
+  ).toISOString();
   return {
     lastBackupAt,
     isBackupSuggested: firstUnsavedChangeAt !== null && firstUnsavedChangeAt <= cutoff,

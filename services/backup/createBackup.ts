@@ -6,6 +6,7 @@ import {
   type BackupRecord,
 } from "../../lib/backup/backupFormat";
 import type { ProgressListener } from "../../types/backup";
+import { getAccountRow } from "../accounts/accountRows";
 import { getAttachmentUri } from "../attachments/accountDirectory";
 import { listStoredPaths } from "../attachments/attachmentFiles";
 import { getAccountCacheUri } from "../attachments/cacheDirectory";
@@ -22,11 +23,7 @@ export function getBackupDirectoryUri(context: ServiceContext): string {
 }
 
 async function loadHeader(context: ServiceContext): Promise<BackupHeader> {
-  const { username } = await context.database
-    .selectFrom("accounts")
-    .select("username")
-    .where("id", "=", context.accountId)
-    .executeTakeFirstOrThrow();
+  const { username } = await getAccountRow(context);
   const createdAt = getCurrentInstant(context);
   return { format: BACKUP_FORMAT, version: BACKUP_VERSION, createdAt, username };
 }

@@ -1,6 +1,7 @@
 import { sql } from "kysely";
 import { createInvalidBackupError } from "../../lib/backup/backupFormat";
 import type { RowsByTable } from "../../types/backup";
+import { getAccountRow } from "../accounts/accountRows";
 import type { ServiceContext } from "../context";
 import { executeStatements, insertUntypedRows } from "../database/statements";
 import { runTransaction } from "../database/transaction";
@@ -22,13 +23,9 @@ export async function insertBackupRows(
 }
 
 async function insertEmptyAccount(context: ServiceContext): Promise<ServiceContext> {
-  const { database, adapters, accountId } = context;
+  const { database, adapters } = context;
   const id = adapters.crypto.createId();
-  const account = await database
-    .selectFrom("accounts")
-    .selectAll()
-    .where("id", "=", accountId)
-    .executeTakeFirstOrThrow();
+  const account = await getAccountRow(context);
   await database
     .insertInto("accounts")
     .values({ ...account, id, usernameKey: id })

@@ -2,6 +2,7 @@ import { subDays } from "date-fns/subDays";
 import { PAGE_SIZE, RECYCLE_BIN_RETENTION_DAYS } from "../../constants/limits";
 import type { Instant } from "../../types/dates";
 import type { TaskReference } from "../../types/tasks";
+import { listAccounts } from "../accounts/accountRows";
 import { sweepAfterCommit } from "../attachments/attachmentFiles";
 import { getCurrentInstant, type DeviceContext, type ServiceContext } from "../context";
 import { toSqlList } from "../database/statements";
@@ -99,9 +100,9 @@ export async function emptyRecycleBin(context: ServiceContext): Promise<void> {
 
 /** Purges, in every account, the tasks that were deleted before the retention period. */
 export async function purgeExpiredTasks(deviceContext: DeviceContext): Promise<void> {
-  const { database, adapters } = deviceContext;
+  const { adapters } = deviceContext;
   const cutoff = subDays(adapters.clock.getNow(), RECYCLE_BIN_RETENTION_DAYS).toISOString();
-  for (const account of await database.selectFrom("accounts").select("id").execute()) {
+  for (const account of await listAccounts(deviceContext)) {
     const context = { ...deviceContext, accountId: account.id };
     await purgeTasks(context, await listIds(selectTasks(context).where("deletedAt", "<", cutoff)));
   }
