@@ -9,7 +9,7 @@ import Animated, {
   withSpring,
   withTiming,
 } from "react-native-reanimated";
-import { MIN_TOUCH_SIZE, RADIUS } from "../../constants/design/tokens";
+import { MIN_TOUCH_SIZE, RADIUS, TRANSITION_DURATION_MS } from "../../constants/design/tokens";
 import { createStyleHook } from "../../contexts/ThemeContext";
 import { Icon } from "./Icon";
 import { layout } from "./layout";
@@ -55,9 +55,14 @@ export function Checkbox({ label, isChecked, shape, onToggle }: CheckboxProps) {
         withSpring(1, { duration: 220, dampingRatio: 0.45 }),
       ),
     );
-    setPending({ label, isChecked: !isChecked });
+    const toggled = { label, isChecked: !isChecked };
+    setPending(toggled);
     await onToggle();
-    setPending(null);
+    // A row that has left its list keeps its previous `isChecked` while it fades out.
+    setTimeout(
+      () => setPending((current) => (current === toggled ? null : current)),
+      TRANSITION_DURATION_MS,
+    );
   }
 
   return (
