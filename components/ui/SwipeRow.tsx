@@ -1,7 +1,6 @@
 import type { LucideIcon } from "lucide-react-native";
 import { useLayoutEffect, useState, type ReactNode } from "react";
-import { useTranslation } from "react-i18next";
-import { Pressable, StyleSheet, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from "react-native-reanimated";
 import { scheduleOnRN } from "react-native-worklets";
@@ -14,6 +13,7 @@ import {
 import { useColors } from "../../contexts/ThemeContext";
 import { Icon } from "./Icon";
 import { layout } from "./layout";
+import { OpenRowCover } from "./OpenRowCover";
 import { Text } from "./Text";
 import { Touchable } from "./Touchable";
 
@@ -54,7 +54,6 @@ function ActionPanel({ label, icon, color, onPress, isLeft }: SwipeAction & { is
 
 /** Gesture Handler's own Swipeable covers its left action with the invisible right one. */
 export function SwipeRow({ itemId, leftAction, rightAction, isDisabled, children }: SwipeRowProps) {
-  const { t } = useTranslation();
   const offset = useSharedValue(0);
   const offsetStyle = useAnimatedStyle(() => ({ transform: [{ translateX: offset.get() }] }));
   // The sign of `offset`. A closed row renders no action, so it is cheap and screen readers skip it.
@@ -109,14 +108,7 @@ export function SwipeRow({ itemId, leftAction, rightAction, isDisabled, children
       <GestureDetector gesture={swipeGesture} touchAction="pan-y">
         <Animated.View style={offsetStyle}>
           {children}
-          {direction !== 0 && (
-            <Pressable
-              role="button"
-              aria-label={t("common.cancel")}
-              onPress={() => animateOffset(0)}
-              style={StyleSheet.absoluteFill}
-            />
-          )}
+          {direction !== 0 && <OpenRowCover onClose={() => animateOffset(0)} />}
         </Animated.View>
       </GestureDetector>
     </View>

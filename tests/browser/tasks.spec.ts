@@ -122,3 +122,22 @@ test("the next row slides into the gap that a completed task leaves", async ({ p
   // A jump would give only the first and the last position.
   await expect.poll(() => page.evaluate(() => window.rowTops.size)).toBeGreaterThan(2);
 });
+
+test("swiping a second row closes the first", async ({ page, openApp }) => {
+  await openApp();
+  await swipeHorizontally(page, getRow(page, "Draft slides"), 140);
+
+  await swipeHorizontally(page, getRow(page, "Read chapter 6"), -140);
+
+  await expect(page.getByRole("button", { name: /^(Pin|Delete)$/ })).toHaveText(["Delete"]);
+});
+
+test("leaving the tab closes a swiped row", async ({ page, openApp }) => {
+  await openApp();
+  await swipeHorizontally(page, getRow(page, "Draft slides"), 140);
+  await expect(getControl(page, "button", "Pin")).toBeVisible();
+
+  await tapControl(page, "tab", "Focus");
+
+  await expect(page.getByText("Pin", { exact: true })).toHaveCount(0);
+});
