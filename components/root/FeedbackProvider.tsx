@@ -16,11 +16,18 @@ const LONG_TOAST_MS = 6000;
 
 interface OpenDialog extends DialogRequest<unknown> {
   /** A null `choiceIndex` cancels. */
-  closeDialog: (choiceIndex: number | null) => void;
+  resolveChoice: (choiceIndex: number | null) => void;
 }
 
-function ChoiceDialog({ title, message, choices, cancelLabel, closeDialog }: OpenDialog) {
+function ChoiceDialog({ dialog, onClose }: { dialog: OpenDialog; onClose: () => void }) {
+  const { title, message, choices, cancelLabel, resolveChoice } = dialog;
   const { t } = useTranslation();
+
+  function closeDialog(choiceIndex: number | null) {
+    resolveChoice(choiceIndex);
+    onClose();
+  }
+
   return (
     <Dialog title={title} message={message} onClose={() => closeDialog(null)}>
       {choices.map(({ label, variant }, index) => (
@@ -47,15 +54,17 @@ export function FeedbackProvider({ children }: { children: ReactNode }) {
     return () => clearTimeout(timeoutId);
   }, [toast]);
 
+  // A dialog that another one replaces counts as cancelled, so its caller does not wait forever.
+  useEffect(() => () => dialog?.resolveChoice(null), [dialog]);
+
   const feedback = useMemo((): Feedback => {
     const showDialog: Feedback["showDialog"] = (request) =>
       new Promise((resolve) => {
-        function closeDialog(choiceIndex: number | null) {
-          setDialog(null);
+        function resolveChoice(choiceIndex: number | null) {
           resolve(choiceIndex === null ? null : (request.choices[choiceIndex]?.value ?? null));
         }
         setToast(null);
-        setDialog({ ...request, closeDialog });
+        setDialog({ ...request, resolveChoice });
       });
 
     return {
@@ -85,7 +94,7 @@ export function FeedbackProvider({ children }: { children: ReactNode }) {
     <FeedbackContext value={feedback}>
       <OverlayHost renderToast={renderToast}>
         {children}
-        {dialog && <ChoiceDialog {...dialog} />}
+        {dialog && <ChoiceDialog dialog={dialog} onClose={() => setDialog(null)} />}
       </OverlayHost>
     </FeedbackContext>
   );
