@@ -1,5 +1,12 @@
-import { keepPreviousData, useQuery, type QueryKey } from "@tanstack/react-query";
-import { useIsFocused } from "expo-router";
+import {
+  keepPreviousData,
+  useQuery,
+  useQueryClient,
+  type QueryClient,
+  type QueryKey,
+} from "@tanstack/react-query";
+import { useNavigation } from "expo-router";
+import { useEffect } from "react";
 import { useAccount } from "../contexts/AccountContext";
 import type { ServiceContext } from "../services/context";
 
@@ -12,6 +19,14 @@ interface AccountQueryOptions {
   gcTime?: number;
 }
 
+/** Loads the enabled queries that were invalidated, or never loaded, while they were disabled. */
+function loadStaleQueries(queryClient: QueryClient): void {
+  void queryClient.refetchQueries(
+    { type: "active", predicate: (query) => query.isStaleByTime(Infinity) },
+    { cancelRefetch: false },
+  );
+}
+
 /**
  * Reads through a service. Every write invalidates every query; those of a screen that is not
  * focused reload when it gets the focus.
@@ -22,11 +37,18 @@ export function useAccountQuery<Data>(
   { shouldKeepPreviousData, isEnabled = true, ...options }: AccountQueryOptions = {},
 ) {
   const { serviceContext } = useAccount();
-  const isFocused = useIsFocused();
+  const queryClient = useQueryClient();
+  // `useIsFocused` would render the screen again each time that it is left or returned to.
+  const navigation = useNavigation();
+  useEffect(
+    () => navigation.addListener("focus", () => loadStaleQueries(queryClient)),
+    [navigation, queryClient],
+  );
+
   return useQuery({
     queryKey,
     queryFn: () => read(serviceContext),
-    enabled: isEnabled && isFocused,
+    enabled: () => isEnabled && navigation.isFocused(),
     placeholderData: shouldKeepPreviousData ? keepPreviousData : undefined,
     ...options,
   });

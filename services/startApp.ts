@@ -18,7 +18,10 @@ export interface StartupState {
   account: Account | null;
 }
 
-/** A step that fails, for example on a full disk, does not stop the app. It runs at every start. */
+/**
+ * These delete files, so they end before a screen can create one. A step that fails, for example on
+ * a full disk, does not stop the app, and runs again at the next start.
+ */
 const MAINTENANCE_STEPS = [
   clearTemporaryFiles,
   finishAccountDeletions,

@@ -1,4 +1,3 @@
-import { replaceEqualDeep } from "@tanstack/react-query";
 import { memo } from "react";
 import { useTranslation } from "react-i18next";
 import { Pressable, StyleSheet, type AccessibilityActionEvent } from "react-native";
@@ -13,6 +12,7 @@ import { describeBar, describeTaskDates } from "../../lib/calendar/ganttLabels";
 import { shiftDates, toDayRange } from "../../lib/calendar/taskDates";
 import type { RangePosition } from "../../lib/calendar/timeline";
 import type { DayRange, GanttBar, TaskDates } from "../../types/calendar";
+import { hasEqualProps } from "../ui/hasEqualProps";
 import { GanttBarShape, type BarEmphasis } from "./GanttBarShape";
 import { GanttRowTitle } from "./GanttRowTitle";
 import { useScrollStyle } from "./TimelineLayer";
@@ -73,14 +73,6 @@ function DraggableBar(props: GanttRowProps & { drawnRange: DayRange }) {
       </Animated.View>
     </GestureDetector>
   );
-}
-
-/** Scrolling and reloading create new objects for unchanged rows, so props are compared by value. */
-function hasEqualProps(
-  { viewport: previousViewport, ...previous }: GanttRowProps,
-  { viewport, ...next }: GanttRowProps,
-): boolean {
-  return viewport === previousViewport && replaceEqualDeep(previous, next) === previous;
 }
 
 export const GanttRow = memo(function GanttRow(props: GanttRowProps) {

@@ -40,17 +40,21 @@ interface MonthPageProps {
 const MonthPage = memo(function MonthPage(props: MonthPageProps) {
   const { pageIndex, position, pageWidth, ...gridProps } = props;
   const month = addMonths(ORIGIN_MONTH, pageIndex);
-  const countsByDate = useMonthCounts(month).data?.countsByDate ?? {};
+  const countsQuery = useMonthCounts(month);
+  const isLoaded = useDeferredValue(!countsQuery.isPending);
   const isAdjacent = gridProps.selectedDate === null;
   const slideStyle = useAnimatedStyle(() => ({
     transform: [{ translateX: (pageIndex - position.get()) * pageWidth.get() }],
   }));
+  // A page that is out of view waits for its counts, so that it renders once.
+  if (isAdjacent && !isLoaded) return null;
+
   return (
     <Animated.View
       aria-hidden={isAdjacent}
       style={[styles.page, isAdjacent && styles.adjacentPage, slideStyle]}
     >
-      <MonthGrid month={month} countsByDate={countsByDate} {...gridProps} />
+      <MonthGrid month={month} countsByDate={countsQuery.data?.countsByDate ?? {}} {...gridProps} />
     </Animated.View>
   );
 });

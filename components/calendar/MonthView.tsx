@@ -9,28 +9,21 @@ import { openNewTaskEditor } from "../../hooks/navigation";
 import { useTaskCompletion } from "../../hooks/tasks/useTaskCompletion";
 import { useRowLimit } from "../../hooks/useRowLimit";
 import { getMonthStart } from "../../lib/dates/calendarDate";
-import { isRepeatKind } from "../../lib/tasks/schedule";
 import type { CalendarDate } from "../../types/dates";
-import type { TaskSummary } from "../../types/tasks";
 import { QueryContent } from "../shared/QueryContent";
-import { TaskCard } from "../shared/TaskCard";
 import { AnimatedList } from "../ui/AnimatedList";
 import { ListCard } from "../ui/Card";
 import { layout } from "../ui/layout";
 import { ListRow } from "../ui/ListRow";
 import { ScreenHeader } from "../ui/ScreenHeader";
 import { SectionTitle } from "../ui/SectionTitle";
+import { DayTaskCard } from "./DayTaskCard";
 import { MonthPager } from "./MonthPager";
 
 interface MonthViewProps {
   viewSwitch: ReactNode;
   selectedDate: CalendarDate;
   onSelectDate: (date: CalendarDate) => void;
-}
-
-/** The heading names the day, so a card's date badge stays only for a time or an overdue warning. */
-function omitRedundantDate(task: TaskSummary): TaskSummary {
-  return task.dueTime || task.dueState === "overdue" ? task : { ...task, effectiveDate: null };
 }
 
 export function MonthView({ viewSwitch, selectedDate, onSelectDate }: MonthViewProps) {
@@ -41,18 +34,6 @@ export function MonthView({ viewSwitch, selectedDate, onSelectDate }: MonthViewP
   const countsQuery = useMonthCounts(getMonthStart(selectedDate));
   const dayQuery = useDayTasks(selectedDate, rowLimit);
   const day = dayQuery.isSuccess ? dayQuery.data : undefined;
-
-  function renderTask({ item: task }: { item: TaskSummary }) {
-    const occurrenceDate = isRepeatKind(task.scheduleKind) ? day?.date : undefined;
-    return (
-      <View style={styles.row}>
-        <TaskCard
-          task={omitRedundantDate(task)}
-          onToggleDone={() => toggleDone(task, occurrenceDate)}
-        />
-      </View>
-    );
-  }
 
   function loadMoreTasks() {
     if (day && day.taskCount > rowLimit && !dayQuery.isPlaceholderData) loadNextPage();
@@ -103,7 +84,7 @@ export function MonthView({ viewSwitch, selectedDate, onSelectDate }: MonthViewP
       </ScreenHeader>
       <AnimatedList
         data={day?.tasks ?? []}
-        renderItem={renderTask}
+        renderItem={({ item }) => <DayTaskCard task={item} onToggleDone={toggleDone} />}
         ListHeaderComponent={listHeader}
         ListEmptyComponent={emptyContent}
         onEndReached={loadMoreTasks}
@@ -116,5 +97,4 @@ export function MonthView({ viewSwitch, selectedDate, onSelectDate }: MonthViewP
 const styles = StyleSheet.create({
   content: { paddingBottom: SPACING.lg },
   listHeader: { gap: SPACING.sm, paddingHorizontal: SCREEN_MARGIN },
-  row: { paddingHorizontal: SCREEN_MARGIN, paddingBottom: SPACING.sm },
 });

@@ -1,3 +1,4 @@
+import Plus from "lucide-react-native/icons/plus";
 import SearchX from "lucide-react-native/icons/search-x";
 import Waypoints from "lucide-react-native/icons/waypoints";
 import { useTranslation } from "react-i18next";
@@ -46,7 +47,7 @@ export function GraphEmptyState(props: GraphEmptyStateProps) {
       title={t("graph.empty.title")}
       message={t("graph.empty.message")}
     >
-      <Button label={t("tasks.addTask")} onPress={() => openNewTaskEditor()} />
+      <Button icon={Plus} label={t("tasks.addTask")} onPress={() => openNewTaskEditor()} />
     </StateMessage>
   );
 }

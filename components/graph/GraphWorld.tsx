@@ -1,4 +1,4 @@
-import { useMemo } from "react";
+import { useDeferredValue, useMemo } from "react";
 import { StyleSheet } from "react-native";
 import Animated, {
   Extrapolation,
@@ -62,11 +62,13 @@ export function GraphWorld({
   }));
   const labelFadeStyle = useFadeStyle(scale, LABEL_FADE_SCALES);
   const iconFadeStyle = useFadeStyle(scale, getIconFadeScales(scene));
+  // The nodes that are out of view mount in a second render, so they do not delay the first.
+  const viewOverscan = useDeferredValue(VIEW_OVERSCAN, 0);
 
   const { svgWindow, dragWindow, nearbyNodes, labeledNodes, visibleEdges } = useMemo(() => {
     const { scale } = renderedCamera;
     const visibleRegion = getVisibleRegion(renderedCamera, viewport);
-    const nearbyRegion = expandRectangle(visibleRegion, VIEW_OVERSCAN);
+    const nearbyRegion = expandRectangle(visibleRegion, viewOverscan);
     const hasLabels = scale >= LABEL_FADE_SCALES[0];
     const nodes =
       scale >= getIconFadeScales(scene)[0]
@@ -81,7 +83,7 @@ export function GraphWorld({
         ? scene.edges.filter(({ curve }) => containsPoint(visibleRegion, curve.control))
         : [],
     };
-  }, [renderedCamera, scene, viewport]);
+  }, [renderedCamera, scene, viewport, viewOverscan]);
 
   const anchoredShape = movedNode ? undefined : interaction.selectedNode?.shape;
   return (

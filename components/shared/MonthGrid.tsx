@@ -2,7 +2,7 @@ import ChevronLeft from "lucide-react-native/icons/chevron-left";
 import ChevronRight from "lucide-react-native/icons/chevron-right";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { SPACING } from "../../constants/design/tokens";
 import { useDates } from "../../contexts/DateContext";
 import {
@@ -18,6 +18,9 @@ import { layout } from "../ui/layout";
 import { Text } from "../ui/Text";
 import { MAX_GRID_FONT_SCALE, MonthGridCell } from "./MonthGridCell";
 
+/** On a narrower screen, "September 2027" would wrap beside the header's buttons. */
+const MIN_FULL_MONTH_NAME_WIDTH = 360;
+
 interface MonthHeaderProps {
   /** The first day of the month. */
   month: CalendarDate;
@@ -28,6 +31,8 @@ interface MonthHeaderProps {
 export function MonthHeader({ month, onChangeMonth, children }: MonthHeaderProps) {
   const { t } = useTranslation();
   const { formatDate } = useDates();
+  const { width, fontScale } = useWindowDimensions();
+  const pattern = width / fontScale < MIN_FULL_MONTH_NAME_WIDTH ? "shortMonthYear" : "monthYear";
   return (
     <View style={styles.row}>
       <Text
@@ -37,7 +42,7 @@ export function MonthHeader({ month, onChangeMonth, children }: MonthHeaderProps
         maxFontSizeMultiplier={MAX_GRID_FONT_SCALE}
         style={layout.fill}
       >
-        {formatDate(month, "monthYear")}
+        {formatDate(month, pattern)}
       </Text>
       {children}
       <IconButton

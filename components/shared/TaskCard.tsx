@@ -12,15 +12,14 @@ import { Dot } from "../ui/Dot";
 import { layout } from "../ui/layout";
 import { Text } from "../ui/Text";
 import { Touchable } from "../ui/Touchable";
-import { getCardBadges } from "./taskBadges";
+import { getCardBadges, type CardBadgeOptions } from "./taskBadges";
 
-interface TaskCardProps extends Pick<
-  AccessibilityProps,
-  "accessibilityActions" | "onAccessibilityAction"
-> {
+interface TaskCardProps
+  extends
+    CardBadgeOptions,
+    Pick<AccessibilityProps, "accessibilityActions" | "onAccessibilityAction"> {
   task: TaskSummary;
   onToggleDone: () => unknown;
-  shouldShowUnblockCount?: boolean;
   /** Defined while the list is selecting tasks. A tap then calls `onToggleSelected`. */
   isSelected?: boolean;
   /** Also called for a long press. */
@@ -30,6 +29,7 @@ interface TaskCardProps extends Pick<
 export function TaskCard({
   task,
   onToggleDone,
+  impliedDate,
   shouldShowUnblockCount,
   isSelected,
   onToggleSelected,
@@ -37,7 +37,7 @@ export function TaskCard({
 }: TaskCardProps) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const badges = getCardBadges(task, t, useDates(), shouldShowUnblockCount);
+  const badges = getCardBadges(task, t, useDates(), { impliedDate, shouldShowUnblockCount });
   const description = [
     task.title,
     t("tasks.priorityLabel", { priority: t(`tasks.priorities.${task.priority}`) }),

@@ -13,6 +13,7 @@ import Paperclip from "lucide-react-native/icons/paperclip";
 import Repeat from "lucide-react-native/icons/repeat";
 import type { DateFormatter } from "../../lib/dates/dateFormatter";
 import { describeRepeat } from "../../lib/tasks/describeSchedule";
+import type { CalendarDate } from "../../types/dates";
 import type { Category, TaskSummary } from "../../types/tasks";
 import type { BadgeProps } from "../ui/Badge";
 
@@ -39,13 +40,20 @@ export function getCategoryBadge(category: Category, t: TFunction): TaskBadge {
   };
 }
 
-/** The due date and the repeat rule, where the task has them. */
-export function getScheduleBadges(task: TaskSummary, t: TFunction, dates: DateFormatter) {
+/** The due date and the repeat rule, where the task has them. A time on `impliedDate` stands alone. */
+export function getScheduleBadges(
+  task: TaskSummary,
+  t: TFunction,
+  dates: DateFormatter,
+  impliedDate?: CalendarDate | null,
+) {
+  const { effectiveDate, dueTime } = task;
   const badges: TaskBadge[] = [];
-  if (task.effectiveDate) {
-    const label = dates.appendTime(dates.formatRelativeDate(task.effectiveDate), task.dueTime);
+  if (effectiveDate) {
+    const dueText = dates.appendTime(dates.formatRelativeDate(effectiveDate), dueTime);
+    const label = dueTime && effectiveDate === impliedDate ? dates.formatTime(dueTime) : dueText;
     const description =
-      task.dueState === "overdue" ? t("tasks.badges.overdue", { date: label }) : label;
+      task.dueState === "overdue" ? t("tasks.badges.overdue", { date: dueText }) : dueText;
     badges.push({ label, description, ...DUE_STYLES[task.isDone ? "normal" : task.dueState] });
   }
   const repeatLabel = describeRepeat(task, t, dates);
@@ -53,14 +61,23 @@ export function getScheduleBadges(task: TaskSummary, t: TFunction, dates: DateFo
   return badges;
 }
 
+export interface CardBadgeOptions {
+  /** The day that the list is about. */
+  impliedDate?: CalendarDate | null;
+  shouldShowUnblockCount?: boolean;
+}
+
 export function getCardBadges(
   task: TaskSummary,
   t: TFunction,
   dates: DateFormatter,
-  shouldShowUnblockCount = false,
+  { impliedDate, shouldShowUnblockCount }: CardBadgeOptions,
 ): TaskBadge[] {
   const { blockerTitle, stepCount, doneStepCount, attachmentCount, openSuccessorCount } = task;
-  const badges = [...getScheduleBadges(task, t, dates), getCategoryBadge(task.category, t)];
+  const badges = [
+    ...getScheduleBadges(task, t, dates, impliedDate),
+    getCategoryBadge(task.category, t),
+  ];
   if (blockerTitle) {
     const description = t("tasks.badges.waitsFor", { title: blockerTitle });
     badges.push({ label: blockerTitle, description, icon: Lock });

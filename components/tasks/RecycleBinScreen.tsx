@@ -3,7 +3,7 @@ import Undo from "lucide-react-native/icons/undo-2";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { SCREEN_MARGIN, SPACING } from "../../constants/design/tokens";
+import { SPACING } from "../../constants/design/tokens";
 import { useDates } from "../../contexts/DateContext";
 import { goBack } from "../../hooks/navigation";
 import { useDeletedTaskCount, useDeletedTasks } from "../../hooks/tasks/taskQueries";
@@ -17,6 +17,7 @@ import { Button } from "../ui/Button";
 import { ListCard } from "../ui/Card";
 import { StateMessage } from "../ui/StateMessage";
 import { IconButton } from "../ui/IconButton";
+import { layout } from "../ui/layout";
 import { ListRow } from "../ui/ListRow";
 import { Screen } from "../ui/Screen";
 import { ScreenHeader } from "../ui/ScreenHeader";
@@ -33,7 +34,7 @@ export function RecycleBinScreen() {
   function renderTask({ item: task }: { item: DeletedTask }) {
     const { title, deletedAt } = task;
     return (
-      <View style={styles.row}>
+      <View style={layout.listCard}>
         <ListCard>
           <ListRow
             title={title}
@@ -101,6 +102,5 @@ export function RecycleBinScreen() {
 }
 
 const styles = StyleSheet.create({
-  row: { paddingHorizontal: SCREEN_MARGIN, paddingBottom: SPACING.sm },
   actions: { flexDirection: "row", gap: SPACING.xs, marginRight: -SPACING.xs },
 });

@@ -1,14 +1,15 @@
-import { replaceEqualDeep } from "@tanstack/react-query";
 import Pin from "lucide-react-native/icons/pin";
 import PinOff from "lucide-react-native/icons/pin-off";
 import Trash from "lucide-react-native/icons/trash";
 import { memo } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
-import { SCREEN_MARGIN, SPACING } from "../../constants/design/tokens";
+import { View } from "react-native";
+import { useDates } from "../../contexts/DateContext";
 import type { TaskActions } from "../../hooks/tasks/useTaskActions";
 import type { TaskSummary } from "../../types/tasks";
 import { TaskCard } from "../shared/TaskCard";
+import { hasEqualProps } from "../ui/hasEqualProps";
+import { layout } from "../ui/layout";
 import { SwipeRow, type SwipeAction } from "../ui/SwipeRow";
 
 interface SwipeableTaskCardProps {
@@ -20,11 +21,6 @@ interface SwipeableTaskCardProps {
   onToggleSelected?: (taskId: string) => void;
 }
 
-/** A reload returns new objects for unchanged tasks, so the props are compared by value. */
-function hasEqualProps(previous: SwipeableTaskCardProps, next: SwipeableTaskCardProps): boolean {
-  return replaceEqualDeep(previous, next) === previous;
-}
-
 export const SwipeableTaskCard = memo(function SwipeableTaskCard({
   task,
   actions,
@@ -33,6 +29,7 @@ export const SwipeableTaskCard = memo(function SwipeableTaskCard({
   onToggleSelected,
 }: SwipeableTaskCardProps) {
   const { t } = useTranslation();
+  const { today } = useDates();
   const pinAction: SwipeAction = {
     label: t(task.isPinned ? "tasks.actions.unpin" : "tasks.actions.pin"),
     icon: task.isPinned ? PinOff : Pin,
@@ -55,7 +52,7 @@ export const SwipeableTaskCard = memo(function SwipeableTaskCard({
   ];
 
   return (
-    <View style={styles.row}>
+    <View style={layout.listCard}>
       <SwipeRow
         itemId={task.id}
         leftAction={pinAction}
@@ -65,6 +62,7 @@ export const SwipeableTaskCard = memo(function SwipeableTaskCard({
         <TaskCard
           task={task}
           onToggleDone={() => actions.toggleDone(task)}
+          impliedDate={today}
           shouldShowUnblockCount={shouldShowUnblockCount}
           isSelected={isSelected}
           onToggleSelected={toggleSelected}
@@ -77,7 +75,3 @@ export const SwipeableTaskCard = memo(function SwipeableTaskCard({
     </View>
   );
 }, hasEqualProps);
-
-const styles = StyleSheet.create({
-  row: { paddingHorizontal: SCREEN_MARGIN, paddingBottom: SPACING.sm },
-});

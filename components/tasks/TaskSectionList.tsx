@@ -1,4 +1,4 @@
-import { useState } from "react";
+import { memo, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { SPACING } from "../../constants/design/tokens";
@@ -6,7 +6,9 @@ import { useBulkReschedule } from "../../hooks/bulk/useBulkReschedule";
 import type { TaskSelection } from "../../hooks/bulk/useTaskSelection";
 import { useTaskActions } from "../../hooks/tasks/useTaskActions";
 import type { TaskSection } from "../../services/tasks/getTaskList";
-import type { SectionId, TaskFilter, TaskSummary } from "../../types/tasks";
+import type { TaskOverview } from "../../services/tasks/getTaskOverview";
+import type { TodayProgress } from "../../services/tasks/getTodayProgress";
+import type { SectionId, TaskSummary } from "../../types/tasks";
 import { BackupSuggestion } from "../backup/BackupSuggestion";
 import { DueDateSheet } from "../bulk/DueDateSheet";
 import { RescheduleSheet } from "../shared/RescheduleSheet";
@@ -32,26 +34,24 @@ function flattenSections(sections: TaskSection[]): ListItem[] {
   return items;
 }
 
-function ListHeader() {
+const ListHeader = memo(function ListHeader(progress: TodayProgress) {
   return (
     <>
       <BackupSuggestion />
-      <TodayProgressCard />
+      <TodayProgressCard {...progress} />
     </>
   );
-}
+});
 
 interface TaskSectionListProps {
-  sections: TaskSection[];
-  filter: TaskFilter;
+  overview: TaskOverview;
   selection: TaskSelection;
   onToggleSection: (sectionId: SectionId) => void;
   onEndReached: () => void;
 }
 
 export function TaskSectionList({
-  sections,
-  filter,
+  overview: { sections, filter, progress },
   selection,
   onToggleSection,
   onEndReached,
@@ -110,7 +110,7 @@ export function TaskSectionList({
         resetKey={JSON.stringify(filter)}
         renderItem={renderItem}
         getItemType={(item) => (isSection(item) ? "section" : "task")}
-        ListHeaderComponent={filter.searchText ? null : ListHeader}
+        ListHeaderComponent={progress && <ListHeader {...progress} />}
         onEndReached={onEndReached}
         contentContainerStyle={styles.content}
       />

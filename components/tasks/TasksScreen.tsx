@@ -1,7 +1,4 @@
 import { router } from "expo-router";
-import CircleCheck from "lucide-react-native/icons/circle-check";
-import Plus from "lucide-react-native/icons/plus";
-import SearchX from "lucide-react-native/icons/search-x";
 import Sparkles from "lucide-react-native/icons/sparkles";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
@@ -10,32 +7,23 @@ import { useAccount } from "../../contexts/AccountContext";
 import { useDates } from "../../contexts/DateContext";
 import { useTaskSelection } from "../../hooks/bulk/useTaskSelection";
 import { openNewTaskEditor } from "../../hooks/navigation";
-import { useHasTasks } from "../../hooks/tasks/taskQueries";
-import { useSectionedTasks } from "../../hooks/tasks/useSectionedTasks";
 import { getFilterDefaults } from "../../lib/capture/captureFields";
 import type { TaskFilter } from "../../types/tasks";
 import { BulkActionBar } from "../bulk/BulkActionBar";
 import { CaptureBar } from "../capture/CaptureBar";
-import { QueryContent } from "../shared/QueryContent";
-import { ImportButton } from "../spreadsheet/ImportButton";
 import { Avatar } from "../ui/Avatar";
-import { Button } from "../ui/Button";
 import { IconButton } from "../ui/IconButton";
-import { StateMessage } from "../ui/StateMessage";
-import { layout } from "../ui/layout";
 import { Screen } from "../ui/Screen";
 import { ScreenHeader } from "../ui/ScreenHeader";
 import { Touchable } from "../ui/Touchable";
 import { TaskFilters } from "./TaskFilters";
-import { TaskSectionList } from "./TaskSectionList";
+import { TaskListContent } from "./TaskListContent";
 
 export function TasksScreen() {
   const { t } = useTranslation();
   const { account } = useAccount();
   const { today, formatDate } = useDates();
   const [filter, setFilter] = useState<TaskFilter>({});
-  const { listQuery, toggleSection, loadNextPage } = useSectionedTasks(filter);
-  const hasTasks = useHasTasks().data ?? true;
   const selection = useTaskSelection(filter);
   const defaults = getFilterDefaults(filter);
 
@@ -70,49 +58,13 @@ export function TasksScreen() {
           </ScreenHeader>
         )}
       </View>
-      {hasTasks ? (
-        <View style={layout.fill}>
-          <TaskFilters filter={filter} onChange={changeFilter} />
-          <QueryContent query={listQuery}>
-            {({ sections }) =>
-              sections.length > 0 ? (
-                <TaskSectionList
-                  sections={sections}
-                  filter={filter}
-                  selection={selection}
-                  onToggleSection={toggleSection}
-                  onEndReached={loadNextPage}
-                />
-              ) : (
-                <StateMessage
-                  icon={SearchX}
-                  title={t("tasks.noResults.title")}
-                  message={t("tasks.noResults.message")}
-                >
-                  <Button
-                    variant="secondary"
-                    label={t("tasks.noResults.action")}
-                    onPress={() => changeFilter({})}
-                  />
-                </StateMessage>
-              )
-            }
-          </QueryContent>
-        </View>
-      ) : (
-        <StateMessage
-          icon={CircleCheck}
-          title={t("tasks.empty.title")}
-          message={t("tasks.empty.message")}
-        >
-          <Button
-            icon={Plus}
-            label={t("tasks.addTask")}
-            onPress={() => openNewTaskEditor(defaults)}
-          />
-          <ImportButton />
-        </StateMessage>
-      )}
+      <TaskListContent
+        filter={filter}
+        selection={selection}
+        filterControls={<TaskFilters filter={filter} onChange={changeFilter} />}
+        onAddTask={() => openNewTaskEditor(defaults)}
+        onClearFilter={() => changeFilter({})}
+      />
       <CaptureBar defaults={defaults} isHidden={selection.isSelecting} />
       {selection.isSelecting && <BulkActionBar selection={selection} />}
     </Screen>

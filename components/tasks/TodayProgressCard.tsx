@@ -1,15 +1,14 @@
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { SPACING } from "../../constants/design/tokens";
-import { useTodayProgress } from "../../hooks/tasks/taskQueries";
+import type { TodayProgress } from "../../services/tasks/getTodayProgress";
 import { Card } from "../ui/Card";
 import { layout } from "../ui/layout";
 import { ProgressBar } from "../ui/ProgressBar";
 import { Text } from "../ui/Text";
 
-export function TodayProgressCard() {
+export function TodayProgressCard({ doneCount, remainingCount }: TodayProgress) {
   const { t } = useTranslation();
-  const { doneCount = 0, remainingCount = 0 } = useTodayProgress().data ?? {};
   const totalCount = doneCount + remainingCount;
   if (totalCount === 0) return null;
 

@@ -1,4 +1,5 @@
 import type { LucideIcon } from "lucide-react-native";
+import { memo } from "react";
 import { StyleSheet, View } from "react-native";
 import { RADIUS, SPACING, TONES, type ColorName, type Tone } from "../../constants/design/tokens";
 import { useColors } from "../../contexts/ThemeContext";
@@ -15,7 +16,8 @@ export interface BadgeProps {
   dotColor?: ColorName;
 }
 
-export function Badge({ label, tone = "neutral", icon, iconColor, dotColor }: BadgeProps) {
+export const Badge = memo(function Badge(props: BadgeProps) {
+  const { label, tone = "neutral", icon, iconColor, dotColor } = props;
   const colors = useColors();
   const { color, tint } = TONES[tone];
   return (
@@ -27,7 +29,7 @@ export function Badge({ label, tone = "neutral", icon, iconColor, dotColor }: Ba
       </Text>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   badge: {

@@ -1,4 +1,5 @@
 import type { LucideIcon } from "lucide-react-native";
+import { memo } from "react";
 import type { ColorName } from "../../constants/design/tokens";
 import { useColors } from "../../contexts/ThemeContext";
 import { layout } from "./layout";
@@ -11,7 +12,8 @@ interface IconProps {
 }
 
 /** A decorative icon. The control around it carries the label. */
-export function Icon({ icon: Glyph, size = 20, color = "secondary", strokeWidth = 2 }: IconProps) {
+export const Icon = memo(function Icon(props: IconProps) {
+  const { icon: Glyph, size = 20, color = "secondary", strokeWidth = 2 } = props;
   const colors = useColors();
   return (
     <Glyph
@@ -22,4 +24,4 @@ export function Icon({ icon: Glyph, size = 20, color = "secondary", strokeWidth 
       style={layout.fixed}
     />
   );
-}
+});

@@ -13,6 +13,8 @@ export const layout = StyleSheet.create({
   row: { flexDirection: "row", alignItems: "center", gap: SPACING.sm },
   stack: { gap: SPACING.md },
   screenMargin: { marginHorizontal: SCREEN_MARGIN },
+  /** The space around a card that is a row of a list. */
+  listCard: { paddingHorizontal: SCREEN_MARGIN, paddingBottom: SPACING.sm },
   /** Chips bring their own vertical space as part of their touch target. */
   chipGroup: { flexDirection: "row", flexWrap: "wrap", columnGap: SPACING.sm },
   badgeGroup: { flexDirection: "row", flexWrap: "wrap", gap: 6 },

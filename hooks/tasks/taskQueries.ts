@@ -1,30 +1,25 @@
 import { findTasks, type TaskSearch } from "../../services/tasks/findTasks";
 import { getTaskDetail } from "../../services/tasks/getTask";
-import { getTaskList, type TaskListRequest } from "../../services/tasks/getTaskList";
-import { getTodayProgress } from "../../services/tasks/getTodayProgress";
+import type { TaskListRequest } from "../../services/tasks/getTaskList";
+import { getTaskOverview } from "../../services/tasks/getTaskOverview";
 import { listOccurrences } from "../../services/tasks/occurrences";
 import { countDeletedTasks, listDeletedTasks } from "../../services/tasks/recycleBin";
-import { hasActiveTasks } from "../../services/tasks/taskRows";
 import { listTaskSummaries } from "../../services/tasks/taskSummaries";
 import { useAccountQuery } from "../useAccountQuery";
 
 /** A task turns urgent 24 hours before its due time, with no write to announce it. */
 const URGENCY_REFRESH_INTERVAL_MS = 60_000;
 
-export function useTaskList(request: TaskListRequest) {
-  return useAccountQuery(["tasks", "list", request], (context) => getTaskList(context, request), {
-    shouldKeepPreviousData: true,
-    refetchInterval: URGENCY_REFRESH_INTERVAL_MS,
-    gcTime: 0,
-  });
-}
-
-export function useHasTasks() {
-  return useAccountQuery(["tasks", "exist"], hasActiveTasks);
-}
-
-export function useTodayProgress() {
-  return useAccountQuery(["tasks", "progress"], getTodayProgress);
+export function useTaskOverview(request: TaskListRequest) {
+  return useAccountQuery(
+    ["tasks", "overview", request],
+    (context) => getTaskOverview(context, request),
+    {
+      shouldKeepPreviousData: true,
+      refetchInterval: URGENCY_REFRESH_INTERVAL_MS,
+      gcTime: 0,
+    },
+  );
 }
 
 export function useTaskDetail(taskId: string) {

@@ -2,7 +2,7 @@ import { useState } from "react";
 import { toggleItem } from "../../lib/collections";
 import type { SectionId, TaskFilter } from "../../types/tasks";
 import { useRowLimit } from "../useRowLimit";
-import { useTaskList, useTodayProgress } from "./taskQueries";
+import { useTaskOverview } from "./taskQueries";
 
 /** The task list for `filter`, with its collapsed sections and its paging. */
 export function useSectionedTasks(filter: TaskFilter) {
@@ -14,9 +14,7 @@ export function useSectionedTasks(filter: TaskFilter) {
   });
   const collapsedSectionIds = collapsedIdsByMode[mode];
   const paging = useRowLimit(JSON.stringify(filter));
-  // Loading the progress card with the list keeps it from pushing the rows down afterwards.
-  useTodayProgress();
-  const listQuery = useTaskList({ filter, collapsedSectionIds, rowLimit: paging.rowLimit });
+  const overviewQuery = useTaskOverview({ filter, collapsedSectionIds, rowLimit: paging.rowLimit });
 
   function toggleSection(sectionId: SectionId) {
     setCollapsedIdsByMode({
@@ -26,8 +24,8 @@ export function useSectionedTasks(filter: TaskFilter) {
   }
 
   function loadNextPage() {
-    if (listQuery.data?.hasMoreRows && !listQuery.isPlaceholderData) paging.loadNextPage();
+    if (overviewQuery.data?.hasMoreRows && !overviewQuery.isPlaceholderData) paging.loadNextPage();
   }
 
-  return { listQuery, toggleSection, loadNextPage };
+  return { overviewQuery, toggleSection, loadNextPage };
 }

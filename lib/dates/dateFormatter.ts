@@ -18,9 +18,16 @@ interface FormatterOptions {
 
 export function createDateFormatter({ t, language, today, is24HourClock }: FormatterOptions) {
   const locale = language === "zh-CN" ? zhCN : enUS;
+  // Rows and cells format the same few dates again and again. A formatter lasts one day.
+  const textCache = new Map<string, string>();
 
   function formatDate(date: CalendarDate, pattern: DatePattern, time?: TimeOfDay): string {
-    return format(toLocalDateTime(date, time), t(`dates.patterns.${pattern}`), { locale });
+    const cacheKey = `${pattern} ${date} ${time}`;
+    const text =
+      textCache.get(cacheKey) ??
+      format(toLocalDateTime(date, time), t(`dates.patterns.${pattern}`), { locale });
+    textCache.set(cacheKey, text);
+    return text;
   }
 
   /** "Jan 14", with the year if it is not the current one. */

@@ -42,6 +42,12 @@ async function keepActiveLinks(context: ServiceContext, input: TaskInput) {
   };
 }
 
+function hasRelations(input: TaskInput): boolean {
+  const { parentId, subtaskIds, predecessorIds, successorIds, tags, attachments } = input;
+  const lists = [subtaskIds, predecessorIds, successorIds, tags, attachments];
+  return parentId !== null || lists.some((list) => list.length > 0);
+}
+
 async function saveRelations(context: ServiceContext, taskId: string, input: TaskInput) {
   const links = await keepActiveLinks(context, input);
   await setHierarchy(context, taskId, links);
@@ -82,7 +88,7 @@ export function createTask(context: ServiceContext, fields: Partial<TaskInput>) 
     const input = await resolveInput(context, { ...DEFAULT_TASK_INPUT, ...fields }, today);
     const row = buildTaskRow(context, input, today);
     await context.database.insertInto("tasks").values(row).execute();
-    await saveRelations(context, row.id, input);
+    if (hasRelations(input)) await saveRelations(context, row.id, input);
     await insertTextRelations(context, [{ taskId: row.id, text: input.body, links: input.links }]);
     return { taskId: row.id };
   });

@@ -1,5 +1,5 @@
 import { screen } from "@testing-library/react-native";
-import { createSignedInDevice, pressControl, renderApp } from "../support/screens";
+import { createSignedInDevice, pressButton, pressControl, renderApp } from "../support/screens";
 import { addTask } from "../support/services";
 
 test("completing a task renders no unchanged row again", async () => {
@@ -18,4 +18,30 @@ test("completing a task renders no unchanged row again", async () => {
   expect(titles.filter((title) => !previousProps.has(screen.getByText(title).props))).toEqual([
     "Successor",
   ]);
+});
+
+test.each([
+  ["completing a task", () => pressControl("checkbox", "Task A")],
+  ["a visit to Settings", () => pressButton("Settings").then(() => pressButton("Back"))],
+])("%s does not render the filters again", async (_description, runAction) => {
+  const device = await createSignedInDevice();
+  await addTask(device.context, "Task A");
+  await renderApp(device);
+  const previousProps = screen.getByText("Ready").props;
+
+  await runAction();
+
+  expect(screen.getByText("Ready").props).toBe(previousProps);
+});
+
+test("a tab shows a change that was made while another tab was open", async () => {
+  const device = await createSignedInDevice();
+  await addTask(device.context, "Task A");
+  await renderApp(device, "/calendar");
+  await pressControl("tab", "Tasks");
+  await pressControl("checkbox", "Task A");
+
+  await pressControl("tab", "Calendar");
+
+  expect(screen.getByRole("checkbox", { name: "Task A" })).toBeChecked();
 });

@@ -51,6 +51,31 @@ test.each([
   expect(await getTask(context, successorId)).toMatchObject({ isDone });
 });
 
+test("a question that another one replaces leaves its checkbox unchecked", async () => {
+  const device = await createSignedInDevice();
+  const predecessorIds = [await addTask(device.context, "Task A")];
+  await addTask(device.context, "Task B", { predecessorIds });
+  await addTask(device.context, "Task C", { predecessorIds });
+  await renderApp(device);
+
+  screen.getAllByRole("checkbox", { name: /^Task [BC]$/ }).forEach((box) => fireEvent.press(box));
+  await pressButton("Cancel");
+
+  expect(screen.queryByRole("checkbox", { name: /^Task /, checked: true })).not.toBeOnTheScreen();
+});
+
+test.each([
+  ["2027-01-12", "15:00"],
+  ["2027-01-13", "Tomorrow, 15:00"],
+])("the card of a task that is due on %s at 15:00 shows %s", async (dueDate, expectedText) => {
+  const device = await createSignedInDevice();
+  await addTask(device.context, "Call", { dueDate, dueTime: "15:00" });
+
+  await renderApp(device);
+
+  expect(screen.getByText(expectedText)).toBeOnTheScreen();
+});
+
 test("completing a parent offers to complete its open subtasks", async () => {
   const device = await createSignedInDevice();
   const parentId = await addTask(device.context, "Parent");
