@@ -1,5 +1,5 @@
 import { fillField, getControl, tapButton, tapControl } from "./support/actions";
-import { createStepTimer } from "./support/stepTimer";
+import { createStepTimer, waitForSettledScreen } from "./support/stepTimer";
 import { expect, test } from "./support/test";
 
 // A benchmark: it prints each step's time, and asserts only that the step reaches its screen.
@@ -13,26 +13,35 @@ function timeFixedLoop() {
   return performance.now() - startMs;
 }
 
+/** The list recycles its rows, so their order in the document is not their order on screen. */
+async function findTopCard(page) {
+  await waitForSettledScreen(page);
+  const cards = page.getByRole("button", { name: /priority, / });
+  const tops = await cards.evaluateAll((all) =>
+    all.map((card) => card.getBoundingClientRect().top),
+  );
+  return cards.nth(tops.indexOf(Math.min(...tops)));
+}
+
 async function timeRound(page, timeStep, roundIndex) {
   const getButton = (name) => getControl(page, "button", name);
   const getTab = (name) => getControl(page, "tab", name);
   const getRadio = (name) => page.getByRole("radio", { name }).first();
-  const firstCard = page.getByRole("button", { name: /priority, / }).first();
-  const firstCheckbox = firstCard.locator("..").getByRole("checkbox");
   const searchText = `zebra${roundIndex}`;
   const title = `Feed ${searchText}`;
 
-  await timeStep("Open a task", firstCard, "Add a subtask");
+  await timeStep("Open a task", await findTopCard(page), "Add a subtask");
   await timeStep("Open the editor", getButton("Edit"), "Edit task");
   await tapButton(page, "Close");
   await timeStep("Return to the list", getButton("Back"), "Today’s progress");
   await timeStep("Filter by Ready", getControl(page, "checkbox", "Ready"), "Unblocks");
-  await timeStep("Complete a task", firstCheckbox, "Task completed");
+  const checkbox = (await findTopCard(page)).locator("..").getByRole("checkbox");
+  await timeStep("Complete a task", checkbox, "Task completed");
   await tapControl(page, "checkbox", "All");
   await fillField(page, "Add a task", title);
-  await timeStep("Add a task", firstCard, "Task added", () => page.keyboard.press("Enter"));
+  await timeStep("Add a task", () => page.keyboard.press("Enter"), "Task added");
   await page.getByRole("searchbox").focus();
-  await timeStep("Search", firstCard, title, () => page.keyboard.insertText(searchText));
+  await timeStep("Search", () => page.keyboard.insertText(searchText), title);
   await tapButton(page, "Clear search");
   await timeStep("Open Graph", getTab("Graph"), "Fit to screen");
   await timeStep("Open Calendar", getTab("Calendar"), "Tuesday, Jan 12");

@@ -1,3 +1,4 @@
+import { getCenter } from "./actions";
 import { waitForIdleDatabase } from "./databaseActivity";
 
 /** Resolves `window.stepDuration` with the time from the next input to the frame that shows `marker`. */
@@ -16,10 +17,12 @@ function watchForMarker(marker) {
       once: true,
     });
   }
-  window.stepDuration = new Promise((resolve) => {
+  window.stepDuration = new Promise((resolve, reject) => {
+    const timeoutId = setTimeout(() => reject(new Error(`marker ${marker} never showed`)), 20_000);
     const observer = new MutationObserver((mutations) => {
       if (!mutations.some(showsMarker)) return;
       observer.disconnect();
+      clearTimeout(timeoutId);
       requestAnimationFrame(() => setTimeout(() => resolve(performance.now() - startMs)));
     });
     observer.observe(document.body, {
@@ -32,16 +35,26 @@ function watchForMarker(marker) {
   });
 }
 
+export async function waitForSettledScreen(page) {
+  await page.waitForTimeout(500);
+  await waitForIdleDatabase(page);
+}
+
+/** Locates `control` now, so that the returned tap takes no time of its own. */
+async function prepareTap(control) {
+  const { x, y } = await getCenter(control);
+  return () => control.page().touchscreen.tap(x, y);
+}
+
 export function createStepTimer(page) {
   const durationsMsByStep = {};
 
-  /** `control` is located before the clock starts, and tapped unless `sendInput` is given. */
-  async function timeStep(stepName, control, marker, sendInput) {
-    await page.waitForTimeout(700);
-    await waitForIdleDatabase(page);
-    const { x, y, width, height } = await control.boundingBox();
+  /** `input` is a control to tap, or a function that sends the input. */
+  async function timeStep(stepName, input, marker) {
+    await waitForSettledScreen(page);
+    const sendInput = typeof input === "function" ? input : await prepareTap(input);
     await page.evaluate(watchForMarker, marker);
-    await (sendInput ? sendInput() : page.touchscreen.tap(x + width / 2, y + height / 2));
+    await sendInput();
     const durationMs = await page.evaluate(() => window.stepDuration);
     (durationsMsByStep[stepName] ??= []).push(Math.round(durationMs));
   }
