@@ -13,6 +13,7 @@ import {
   getWeekdayInWeek,
   parseDatePhrase,
   parseTimePhrase,
+  toEveningHour,
   type Grammar,
 } from "./grammar";
 import { RECOGNIZED_MASK } from "./phraseScanner";
@@ -73,7 +74,7 @@ function parseRepeatKind(unit: string): RepeatKind {
 function applyDayPeriod(hour: number, dayPeriod: string): number {
   if (dayPeriod === "凌晨") return hour % 12;
   if (dayPeriod === "中午") return hour < 4 ? hour + 12 : hour;
-  if (/^[晚夜]/.test(dayPeriod) && (hour === 12 || hour < 5)) return (hour % 12) + 24;
+  if (/^[晚夜]/.test(dayPeriod) && hour <= 12) return toEveningHour(hour);
   return /下午|晚|夜/.test(dayPeriod) && hour < 12 ? hour + 12 : hour;
 }
 

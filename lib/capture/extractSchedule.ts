@@ -5,19 +5,21 @@ import { toCalendarDate, toTimeOfDay } from "../dates/localTime";
 import { resolveSchedule } from "../tasks/schedule";
 import { CHINESE_GRAMMAR } from "./chineseGrammar";
 import { ENGLISH_GRAMMAR } from "./englishGrammar";
-import type {
-  DateValue,
-  Grammar,
-  PhraseRule,
-  ReferenceTime,
-  RepeatValue,
-  TimeValue,
+import {
+  toEveningHour,
+  type DateValue,
+  type Grammar,
+  type PhraseRule,
+  type ReferenceTime,
+  type RepeatValue,
+  type TimeValue,
 } from "./grammar";
 import type { PhraseScanner } from "./phraseScanner";
 
 /** Chinese comes first, so that 下午3:30 is not read as 3:30. */
 const GRAMMARS = [CHINESE_GRAMMAR, ENGLISH_GRAMMAR];
 const MORNING_PATTERN = /morning|breakfast|wake|[早晨]|起床/i;
+const AFTERNOON_PATTERN = /afternoon/i;
 const EVENING_PATTERN = /night|evening|dinner|drinks|晚/i;
 /** With no other hint, an earlier hour is in the afternoon. */
 const FIRST_MORNING_HOUR = 7;
@@ -28,15 +30,27 @@ interface ScheduleValues {
   time?: TimeValue;
 }
 
-/** Resolves "at 7" from the words in `text`, or else to the first such hour after `earliestHour`. */
-function resolveMeridiem(time: TimeValue, text: string, earliestHour: number): TimeValue {
+/** What decides the hour of "at 7", in order of precedence. */
+interface MeridiemHints {
+  scheduleText: string;
+  title: string;
+  earliestHour: number;
+}
+
+function resolveHour(time: TimeValue, { scheduleText, title, earliestHour }: MeridiemHints) {
   const { hour, minute, isMeridiemUnknown } = time;
-  if (!isMeridiemUnknown || hour === 0 || hour > 12 || MORNING_PATTERN.test(text)) return time;
-  if (EVENING_PATTERN.test(text)) return { hour: hour + 12, minute };
+  if (!isMeridiemUnknown || hour === 0 || hour > 12) return hour;
+
+  const afternoonHour = (hour % 12) + 12;
+  if (MORNING_PATTERN.test(scheduleText)) return hour;
+  if (AFTERNOON_PATTERN.test(scheduleText)) return afternoonHour;
+  if (EVENING_PATTERN.test(scheduleText)) return toEveningHour(hour);
+  if (MORNING_PATTERN.test(title)) return hour;
+  if (EVENING_PATTERN.test(title)) return afternoonHour;
+
   const fractionalHour = hour + minute / 60;
   const isNextInAfternoon = fractionalHour < earliestHour && fractionalHour + 12 >= earliestHour;
-  const isAfternoon = hour < 12 && (hour < FIRST_MORNING_HOUR || isNextInAfternoon);
-  return { hour: isAfternoon ? hour + 12 : hour, minute };
+  return hour < FIRST_MORNING_HOUR || isNextInAfternoon ? afternoonHour : hour;
 }
 
 function getOneTimeKind({ date, isThisWeek }: DateValue, today: string): ScheduleKind {
@@ -83,7 +97,6 @@ function buildSchedule(
 /** Removes a repeat, a date and a time from `scanner`. `schedule` is null if it has none. */
 export function extractSchedule(scanner: PhraseScanner, now: Date) {
   const reference = { now, today: toCalendarDate(now) };
-  const text = scanner.getTitle();
   const phrases: string[] = [];
 
   /**
@@ -122,8 +135,12 @@ export function extractSchedule(scanner: PhraseScanner, now: Date) {
     (grammar) => grammar.timeRules,
     ({ isDateRequired }) => !date?.time && (hasDate || !isDateRequired),
   );
-  const earliestHour = hasDate ? 0 : now.getHours() + now.getMinutes() / 60;
-  const time = statedTime ? resolveMeridiem(statedTime, text, earliestHour) : date?.time;
+  const hints = {
+    scheduleText: phrases.join(" "),
+    title: scanner.getTitle(),
+    earliestHour: hasDate ? 0 : now.getHours() + now.getMinutes() / 60,
+  };
+  const time = statedTime ? { ...statedTime, hour: resolveHour(statedTime, hints) } : date?.time;
 
   const schedule = phrases.length > 0 ? buildSchedule({ repeat, date, time }, reference) : null;
   return { schedule, phrases };

@@ -7,6 +7,9 @@ import { toCalendarDate, toLocalDateTime } from "../dates/localTime";
 // chrono-node finds dates in ordinary titles ("Buy sun cream"), so it never sees a whole title.
 // A grammar lists the phrases that are certainly a schedule, and chrono-node resolves them.
 
+/** An earlier hour of "tonight" is after midnight. */
+const FIRST_EVENING_HOUR = 5;
+
 export interface TimeValue {
   /** 24 and above is in the night that follows the date. */
   hour: number;
@@ -71,6 +74,12 @@ export function parseTimePhrase(chrono: Chrono, phrase: string, now: Date): Date
   if (!instant) return null;
   const time = { hour: instant.getHours(), minute: instant.getMinutes() };
   return { date: toCalendarDate(instant), time };
+}
+
+/** Converts an `hour` from 0 to 12 of the evening or night to a `TimeValue` hour. */
+export function toEveningHour(hour: number): number {
+  const clockHour = hour % 12;
+  return clockHour + (clockHour < FIRST_EVENING_HOUR ? 24 : 12);
 }
 
 /** Weeks start on Monday, unlike chrono-node's. */

@@ -56,6 +56,23 @@ test.each([
   expect(summarizeCapture(text)).toEqual([text, ""]);
 });
 
+test.each([
+  ["Buy breakfast tonight at 7", "2027-01-12 19:00"],
+  ["Buy breakfast tomorrow at 3 in the afternoon", "2027-01-13 15:00"],
+  ["今晚8点准备早饭", "2027-01-12 20:00"],
+  ["每晚10点早点睡", "daily 22:00"],
+])("prefers the stated part of the day to a hint in the title of %s", (text, expectedValues) => {
+  expect(summarizeCapture(text)[1]).toBe(expectedValues);
+});
+
+test.each(["Watch the match tonight at 1", "今晚1点看球"])("reads %s as after midnight", (text) => {
+  expect(summarizeCapture(text)[1]).toBe("2027-01-13 01:00");
+});
+
+test.each(["Book dinner at 12", "12点订晚饭"])("reads %s as noon", (text) => {
+  expect(summarizeCapture(text)[1]).toBe("2027-01-12 12:00");
+});
+
 test.each(["Pack tomorrow", "明天打包"])(
   "reads %s as the next date just after midnight",
   (text) => {
