@@ -75,6 +75,14 @@ test("adds a tag once, and keeps the other tags", async () => {
   expect((await getTaskInput(context, otherId)).tags).toEqual(["Home", "work"]);
 });
 
+test("normalizes the path of an added tag", async () => {
+  const { context, successorId } = await createDependentTasks();
+
+  await tagTasks(context, [successorId], " ＃work ／ reports");
+
+  expect((await getTaskInput(context, successorId)).tags).toEqual(["work/reports"]);
+});
+
 test("refuses a tag that is too long", async () => {
   const { context, successorId } = await createDependentTasks();
 

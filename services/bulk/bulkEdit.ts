@@ -1,5 +1,5 @@
 import { sql } from "kysely";
-import { taskInputSchema } from "../../lib/tasks/taskInput";
+import { tagPathSchema } from "../../lib/tags/tagPath";
 import { normalizeText } from "../../lib/text";
 import { parseInput } from "../../lib/validation";
 import {
@@ -80,10 +80,10 @@ export function classifyTasks(
   return runUndoableAction(context, (context) => updateTaskRows(context, taskIds, fields));
 }
 
-/** Adds the tag `path` to each task whose tag field does not have it. */
-export function tagTasks(context: ServiceContext, taskIds: readonly string[], path: string) {
+/** Adds the tag to each task whose tag field does not have it. */
+export function tagTasks(context: ServiceContext, taskIds: readonly string[], typedPath: string) {
   return runUndoableAction(context, async (context) => {
-    parseInput(taskInputSchema.shape.tags, [path]);
+    const path = parseInput(tagPathSchema, typedPath);
     const untaggedTasks = await selectTaskIds(context, taskIds)
       .where(
         sql<boolean>`tasks.id not in (select relations.fromTaskId from tags
@@ -92,14 +92,10 @@ export function tagTasks(context: ServiceContext, taskIds: readonly string[], pa
           and relations.origin = 'manual')`,
       )
       .execute();
-    await insertManualTags(
-      context,
-      untaggedTasks.map(({ id }) => ({ taskId: id, path })),
-    );
-    await updateTaskRows(
-      context,
-      untaggedTasks.map(({ id }) => id),
-      {},
-    );
+    const untaggedIds = untaggedTasks.map((task) => task.id);
+    const taskTags = untaggedIds.map((taskId) => ({ taskId, path }));
+    await insertManualTags(context, taskTags);
+    // With no columns, this sets only `updatedAt`.
+    await updateTaskRows(context, untaggedIds, {});
   });
 }
