@@ -43,30 +43,34 @@ function getTextVariant(blockType: string): TextVariant {
   return blockType.startsWith("heading") || blockType === "th" ? "bodyStrong" : "body";
 }
 
-/** `parents` starts with the nearest one. */
-export function TextRun({
-  node,
-  parents,
-  children,
-}: {
+function isChecklistItem(node: ASTNode): boolean {
+  return "checklistState" in node.attributes;
+}
+
+function isCheckedItem(node: ASTNode): boolean {
+  return node.attributes.checklistState === "checked";
+}
+
+interface TextRunProps {
   node: ASTNode;
+  /** Starts with the nearest one. */
   parents: ASTNode[];
   children: ReactNode;
-}) {
-  const { note } = useMarkdownContext();
+}
+
+export function TextRun({ node, parents, children }: TextRunProps) {
   const [block] = parents;
   if (!block || node.children.every((child) => child.type === "softbreak")) return null;
 
-  const checklistItem = note.checklistItems[Number(block.attributes.checklistIndex)];
-  const isMuted = checklistItem?.isChecked || parents.some(({ type }) => type === "blockquote");
+  const isMuted = isCheckedItem(block) || parents.some(({ type }) => type === "blockquote");
   return (
     <Text
       // On Android, selectable text would take the tap that toggles the item.
-      selectable={!checklistItem}
+      selectable={!isChecklistItem(block)}
       role={block.type.startsWith("heading") ? "heading" : undefined}
       variant={getTextVariant(block.type)}
       color={isMuted ? "secondary" : "text"}
-      style={checklistItem?.isChecked && layout.strikethrough}
+      style={isCheckedItem(block) && layout.strikethrough}
     >
       {children}
     </Text>
@@ -77,6 +81,12 @@ function hasLink(node: ASTNode): boolean {
   return ["link", "note_token", "image"].includes(node.type) || node.children.some(hasLink);
 }
 
+function getPlainText(node: ASTNode): string {
+  if (node.type === "note_token") return String(node.attributes.value);
+  if (node.type === "softbreak") return " ";
+  return node.content || node.children.map(getPlainText).join("");
+}
+
 interface ListItemProps {
   node: ASTNode;
   list: ASTNode | undefined;
@@ -84,45 +94,47 @@ interface ListItemProps {
 }
 
 export function ListItem({ node, list, children }: ListItemProps) {
+  const styles = useStyles();
+  if (isChecklistItem(node)) return <ChecklistItem node={node}>{children}</ChecklistItem>;
+
+  const marker =
+    list?.type === "ordered_list" ? `${Number(list.attributes.start ?? 1) + node.index}.` : "•";
+  return (
+    <View style={styles.listItem}>
+      <Text color="secondary" style={styles.listMarker}>
+        {marker}
+      </Text>
+      <View style={layout.fill}>{children}</View>
+    </View>
+  );
+}
+
+function ChecklistItem({ node, children }: Omit<ListItemProps, "list">) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { note, onSetChecklistItem } = useMarkdownContext();
+  const { onSetChecklistItem } = useMarkdownContext();
   const itemIndex = Number(node.attributes.checklistIndex);
-  const item = note.checklistItems[itemIndex];
-
-  if (!item) {
-    const marker =
-      list?.type === "ordered_list" ? `${Number(list.attributes.start ?? 1) + node.index}.` : "•";
-    return (
-      <View style={styles.listItem}>
-        <Text color="secondary" style={styles.listMarker}>
-          {marker}
-        </Text>
-        <View style={layout.fill}>{children}</View>
-      </View>
-    );
-  }
+  const isChecked = isCheckedItem(node);
+  const [lineNode] = node.children;
+  const label = (lineNode && getPlainText(lineNode)) || t("editor.formats.checklist");
 
   // The whole line toggles the item, unless it has links, which are controls of their own.
   const [firstLine, ...nestedBlocks] = children;
-  const isLineTappable = !node.children.slice(0, 1).some(hasLink);
+  const isLineTappable = !lineNode || !hasLink(lineNode);
   const line = <View style={styles.checklistText}>{firstLine}</View>;
   return (
     <View>
       <View style={styles.checklistRow}>
         <Touchable
           role="checkbox"
-          aria-label={item.label || t("editor.formats.checklist")}
-          aria-checked={item.isChecked}
+          aria-label={label}
+          aria-checked={isChecked}
           aria-disabled={!onSetChecklistItem}
-          onPress={() => onSetChecklistItem?.(itemIndex, !item.isChecked)}
+          onPress={() => onSetChecklistItem?.(itemIndex, !isChecked)}
           style={[styles.checkbox, isLineTappable && layout.fill]}
         >
           <View style={[layout.center, styles.checkboxIcon]}>
-            <Icon
-              icon={item.isChecked ? SquareCheck : Square}
-              color={item.isChecked ? "done" : "outline"}
-            />
+            <Icon icon={isChecked ? SquareCheck : Square} color={isChecked ? "done" : "outline"} />
           </View>
           {isLineTappable && line}
         </Touchable>

@@ -1,5 +1,4 @@
 import { createRequiredContext } from "../../contexts/createRequiredContext";
-import type { ParsedNote } from "../../lib/markdown/parseNote";
 import type { Attachment, LinkBinding } from "../../types/notes";
 
 export interface MarkdownOptions {
@@ -14,5 +13,5 @@ export interface MarkdownOptions {
 }
 
 export const [MarkdownContext, useMarkdownContext] = createRequiredContext<
-  MarkdownOptions & { note: ParsedNote; bindings: (LinkBinding | undefined)[] }
+  MarkdownOptions & { bindings: (LinkBinding | undefined)[] }
 >("MarkdownContext");

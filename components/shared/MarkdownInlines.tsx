@@ -11,6 +11,7 @@ import { openDate, openTag } from "../../hooks/editor/noteNavigation";
 import { openTask } from "../../hooks/navigation";
 import { isImage } from "../../lib/attachments/attachment";
 import { addDays } from "../../lib/dates/calendarDate";
+import type { NoteToken } from "../../lib/markdown/tokenSyntax";
 import { getAttachmentUrl, isOpenableUrl } from "../../lib/markdown/urls";
 import { Banner } from "../ui/Banner";
 import { Touchable } from "../ui/Touchable";
@@ -48,12 +49,14 @@ export function WebLink({ url, children }: { url: string; children: ReactNode })
   );
 }
 
-export function NoteTokenText({ tokenIndex }: { tokenIndex: number }) {
+interface NoteTokenTextProps extends Pick<NoteToken, "kind" | "value"> {
+  tokenIndex: number;
+}
+
+export function NoteTokenText({ kind, value, tokenIndex }: NoteTokenTextProps) {
   const styles = useStyles();
   const { today, formatShortDate } = useDates();
-  const { note, bindings, isNavigationDisabled, onPressUnboundLink } = useMarkdownContext();
-  const token = note.tokens[tokenIndex];
-  if (!token) return null;
+  const { bindings, isNavigationDisabled, onPressUnboundLink } = useMarkdownContext();
 
   function renderLink(label: string, styleName: keyof typeof styles, onPress?: () => unknown) {
     const linkProps = onPress && !isNavigationDisabled && ({ role: "link", onPress } as const);
@@ -64,18 +67,15 @@ export function NoteTokenText({ tokenIndex }: { tokenIndex: number }) {
     );
   }
 
-  const { kind, value } = token;
   const link = bindings[tokenIndex];
-  if (link)
-    return renderLink(value, link.isDeleted ? "deletedLink" : "taskLink", () =>
-      openTask(link.taskId),
-    );
-  if (kind === "taskLink")
-    return renderLink(
-      value,
-      "unboundLink",
-      onPressUnboundLink && (() => onPressUnboundLink(value)),
-    );
+  if (link) {
+    const styleName = link.isDeleted ? "deletedLink" : "taskLink";
+    return renderLink(value, styleName, () => openTask(link.taskId));
+  }
+  if (kind === "taskLink") {
+    const onPress = onPressUnboundLink && (() => onPressUnboundLink(value));
+    return renderLink(value, "unboundLink", onPress);
+  }
   if (kind === "tag") return renderLink(padLabel(`#${value}`), "tag", () => openTag(value));
   const date = kind === "date" ? value : addDays(today, Number(value));
   return renderLink(padLabel(formatShortDate(date)), "date", () => openDate(date));

@@ -1,7 +1,5 @@
-import { useMemo } from "react";
 import Markdown, { AstRenderer } from "react-native-markdown-display";
 import { createMarkdownParser } from "../../lib/markdown/markdownParser";
-import { parseNote } from "../../lib/markdown/parseNote";
 import { matchBindings } from "../../lib/markdown/taskLinks";
 import type { LinkBinding } from "../../types/notes";
 import { MarkdownContext, type MarkdownOptions } from "./MarkdownContext";
@@ -17,10 +15,8 @@ interface MarkdownViewProps extends MarkdownOptions {
 
 /** Renders Markdown. It needs only `text`, and it never fetches anything. */
 export function MarkdownView({ text, links = [], ...options }: MarkdownViewProps) {
-  const note = useMemo(() => parseNote(text), [text]);
-  const bindings = links.length > 0 ? matchBindings({ text, links }, note) : [];
   return (
-    <MarkdownContext value={{ ...options, note, bindings }}>
+    <MarkdownContext value={{ ...options, bindings: matchBindings({ text, links }) }}>
       <Markdown markdownit={parser} renderer={renderer}>
         {text}
       </Markdown>

@@ -1,7 +1,9 @@
 import { Text as NativeText, View, type TextStyle } from "react-native";
 import type { RenderFunction, RenderRules } from "react-native-markdown-display";
+import type { NoteToken } from "../../lib/markdown/tokenSyntax";
 import { Divider } from "../ui/Card";
 import { layout } from "../ui/layout";
+import { BlockList } from "./MarkdownBlockList";
 import { Block, CodeBlock, ListItem, Table, TextRun, type BlockKind } from "./MarkdownBlocks";
 import { InlineCode, InlineImage, NoteTokenText, WebLink } from "./MarkdownInlines";
 
@@ -28,19 +30,29 @@ function createSpanRule(style: TextStyle): RenderFunction {
 }
 
 const renderGroup: RenderFunction = (node, children) => <View key={node.index}>{children}</View>;
+// An item's marker depends on its list, so another type or start number mounts the items again.
+const renderList: RenderFunction = (node, children) => (
+  <View key={`${node.index}:${node.type}:${node.attributes.start}`}>
+    <BlockList nodes={node.children}>{children}</BlockList>
+  </View>
+);
 const renderCodeBlock: RenderFunction = (node) => (
   <CodeBlock key={node.index} code={node.content} />
 );
 
 /** Replaces every rule of the library, whose own image rule fetches remote images. */
 export const MARKDOWN_RULES: RenderRules = {
-  body: createBlockRule("stack"),
+  body: (node, children) => (
+    <Block kind="stack">
+      <BlockList nodes={node.children}>{children}</BlockList>
+    </Block>
+  ),
   paragraph: createBlockRule("stack"),
   blockquote: createBlockRule("quote"),
   ...Object.fromEntries([1, 2, 3, 4, 5, 6].map((level) => [`heading${level}`, renderGroup])),
   hr: (node) => <Divider key={node.index} />,
-  bullet_list: renderGroup,
-  ordered_list: renderGroup,
+  bullet_list: renderList,
+  ordered_list: renderList,
   list_item: (node, children, [list]) => (
     <ListItem key={node.index} node={node} list={list}>
       {children}
@@ -82,6 +94,11 @@ export const MARKDOWN_RULES: RenderRules = {
     />
   ),
   note_token: (node) => (
-    <NoteTokenText key={node.index} tokenIndex={Number(node.attributes.tokenIndex)} />
+    <NoteTokenText
+      key={node.index}
+      kind={node.attributes.kind as NoteToken["kind"]}
+      value={String(node.attributes.value)}
+      tokenIndex={Number(node.attributes.tokenIndex)}
+    />
   ),
 };

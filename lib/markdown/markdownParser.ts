@@ -35,6 +35,8 @@ function readNoteToken(state: StateInline, isSilent: boolean): boolean {
     const token = state.push("note_token", "", 0);
     token.content = state.src.slice(noteToken.start, noteToken.end);
     token.meta = noteToken;
+    token.attrSet("kind", noteToken.kind);
+    token.attrSet("value", noteToken.value);
   }
   state.pos = noteToken.end;
   return true;
@@ -51,6 +53,7 @@ function markChecklistItems({ tokens }: StateCore): boolean {
     token.markup = checkbox;
     token.content = token.content.slice(checkbox.length);
     listItem.attrSet("checklistIndex", String(itemIndex++));
+    listItem.attrSet("checklistState", checkbox.startsWith("[ ]") ? "unchecked" : "checked");
   });
   return true;
 }

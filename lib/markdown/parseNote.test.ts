@@ -41,7 +41,7 @@ test.each([
   expect(listValues(text)).toEqual([]);
 });
 
-test("reports the source range of a token in any block structure", () => {
+test("reports source offsets in any block structure", () => {
   const parts = [
     "\n",
     "\r\n",
@@ -57,6 +57,7 @@ test("reports the source range of a token in any block structure", () => {
     "```",
     "*",
     "|",
+    "\\|",
     "\n-|-\n",
     "\n===\n",
     "\0",
@@ -69,18 +70,33 @@ test("reports the source range of a token in any block structure", () => {
       fc.array(fc.constantFrom(...parts), { maxLength: 25, size: "max" }),
       (textParts) => {
         const text = textParts.join("");
-        const { tokens, checklistItems } = parseNote(text);
+        const { tokens, checklistMarkOffsets } = parseNote(text);
 
         expect(tokens.map(({ start, end }) => text.slice(start, end))).toEqual(
           tokens.map(({ kind }) => (kind === "tag" ? "#b" : "[[A]]")),
         );
-        expect(
-          checklistItems.map(({ markOffset }) => text.slice(markOffset - 1, markOffset + 2)),
-        ).toEqual(checklistItems.map(() => "[ ]"));
+        expect(checklistMarkOffsets.map((offset) => text.slice(offset - 1, offset + 2))).toEqual(
+          checklistMarkOffsets.map(() => "[ ]"),
+        );
       },
     ),
     { seed: 1, numRuns: 2000 },
   );
+});
+
+test.each([
+  ["a | b\n-|-\nx \\| y #work | z", "#work"],
+  ["a | b\n-|-\n[[x \\| y]] | z", "[[x \\| y]]"],
+])("reports the source range of a token beside an escaped pipe in %j", (text, expectedSource) => {
+  const [{ start, end }] = parseNote(text).tokens;
+
+  expect(text.slice(start, end)).toBe(expectedSource);
+});
+
+test("does not locate a token in a surplus table cell", () => {
+  const text = "a | b\n-|-\nx | y | #work\n#work | z";
+
+  expect(parseNote(text).tokens).toMatchObject([{ start: text.lastIndexOf("#work") }]);
 });
 
 test("reads back any title that it wrote as a link", () => {

@@ -2,22 +2,21 @@ import type { Token } from "markdown-it";
 import { createMarkdownParser } from "./markdownParser";
 import type { NoteToken } from "./tokenSyntax";
 
-interface ChecklistItem {
-  /** The offset of the character between the brackets. */
-  markOffset: number;
-  isChecked: boolean;
-  label: string;
-}
-
 /** Offsets refer to the note's source text. */
-export interface ParsedNote {
+interface ParsedNote {
   tokens: NoteToken[];
-  checklistItems: ChecklistItem[];
+  /** For each checklist item, the offset of the character between its brackets. */
+  checklistMarkOffsets: number[];
   imageUrls: string[];
 }
 
 const SYNTAX_MARKERS = ["[", "#", "@", "＃", "＠", "【【", "「「", "［［"];
-const EMPTY_NOTE: ParsedNote = { tokens: [], checklistItems: [], imageUrls: [] };
+/**
+ * A part of a block's content that is unchanged from the source. markdown-it strips indentation and
+ * markers from each line, and the backslash from each `\|` in a table cell.
+ */
+const SEGMENT_PATTERN = /[^\s|][^\n|]*/g;
+const EMPTY_NOTE: ParsedNote = { tokens: [], checklistMarkOffsets: [], imageUrls: [] };
 
 const parser = createMarkdownParser({ shouldLinkUrls: false });
 const blockParser = createMarkdownParser({ shouldLinkUrls: false }).disable("inline");
@@ -27,56 +26,33 @@ function listLineOffsets(text: string): number[] {
   return [0, ...Array.from(text.matchAll(/\r\n?|\n/g), (match) => match.index + match[0].length)];
 }
 
-function isCheckedItem(block: Token): boolean {
-  return block.markup[1] !== " ";
-}
-
-function getPlainText(block: Token): string {
-  const getText = (token: Token) =>
-    token.type === "note_token" ? (token.meta as NoteToken).value : token.content;
-  return (block.children ?? []).map(getText).join("");
-}
-
-/**
- * markdown-it gives no source offsets, and strips indentation and markers from each line of a
- * block. So each line is located in `source`, from `searchOffset` on. Returns the block's end.
- */
-function collectBlock(
-  note: ParsedNote,
-  block: Token,
-  source: string,
-  searchOffset: number,
-): number {
-  const tokens = (block.children ?? [])
-    .filter((child) => child.type === "note_token")
-    .map((child) => child.meta as NoteToken);
-  let sourceOffset = searchOffset;
-  let contentOffset = -block.markup.length;
-  let tokenIndex = 0;
-
-  for (const line of (block.markup + block.content).split("\n")) {
-    const lineText = line.trimStart();
-    const lineStart = source.indexOf(lineText, sourceOffset);
-    if (contentOffset < 0) {
-      note.checklistItems.push({
-        markOffset: lineStart + 1,
-        isChecked: isCheckedItem(block),
-        label: getPlainText(block),
-      });
-    }
-    sourceOffset = lineStart + lineText.length;
-    contentOffset += line.length;
-    const shift = sourceOffset - contentOffset;
-    for (
-      let token = tokens[tokenIndex];
-      token && token.start < contentOffset;
-      token = tokens[++tokenIndex]
-    ) {
-      note.tokens.push({ ...token, start: token.start + shift, end: token.end + shift });
-    }
-    contentOffset += 1;
+/** markdown-it gives no source offsets, so this finds the block in `source` after `searchOffset`. */
+function locateBlock({ markup, content }: Token, source: string, searchOffset: number) {
+  const shifts = new Int32Array(markup.length + content.length);
+  let sourceEnd = searchOffset;
+  for (const { 0: segment, index } of (markup + content).matchAll(SEGMENT_PATTERN)) {
+    const sourceStart = source.indexOf(segment, sourceEnd);
+    shifts.fill(sourceStart - index, index, index + segment.length);
+    sourceEnd = sourceStart + segment.length;
   }
-  return sourceOffset;
+
+  /** A negative `contentOffset` is in `markup`, which holds a checklist item's brackets. */
+  function toSourceOffset(contentOffset: number): number {
+    const index = markup.length + contentOffset;
+    return index + (shifts[index] ?? 0);
+  }
+
+  return { toSourceOffset, sourceEnd };
+}
+
+function collectBlock(note: ParsedNote, block: Token, toSourceOffset: (offset: number) => number) {
+  if (block.markup) note.checklistMarkOffsets.push(toSourceOffset(-block.markup.length) + 1);
+  for (const child of block.children ?? []) {
+    if (child.type === "image") note.imageUrls.push(child.attrGet("src") ?? "");
+    if (child.type !== "note_token") continue;
+    const { start, end, ...token } = child.meta as NoteToken;
+    note.tokens.push({ ...token, start: toSourceOffset(start), end: toSourceOffset(end - 1) + 1 });
+  }
 }
 
 /** Finds a note's tokens and checklist items. Text with no trigger character is not parsed. */
@@ -87,15 +63,15 @@ export function parseNote(text: string): ParsedNote {
   // markdown-it makes the same replacement, which keeps every offset.
   const source = text.replaceAll("\0", "\uFFFD");
   const lineOffsets = listLineOffsets(source);
-  const note: ParsedNote = { tokens: [], checklistItems: [], imageUrls: [] };
-  let offset = 0;
+  const note: ParsedNote = { tokens: [], checklistMarkOffsets: [], imageUrls: [] };
+  let searchOffset = 0;
   for (const block of parser.parse(source, {})) {
+    // A table cell has no `map`, so its search continues in its row.
+    if (block.map) searchOffset = lineOffsets[block.map[0]] ?? 0;
     if (block.type !== "inline") continue;
-    const blockOffset = lineOffsets[block.map?.[0] ?? 0] ?? 0;
-    offset = collectBlock(note, block, source, Math.max(offset, blockOffset));
-    for (const child of block.children ?? []) {
-      if (child.type === "image") note.imageUrls.push(child.attrGet("src") ?? "");
-    }
+    const { toSourceOffset, sourceEnd } = locateBlock(block, source, searchOffset);
+    collectBlock(note, block, toSourceOffset);
+    searchOffset = sourceEnd;
   }
   cache = { text, note };
   return note;
@@ -106,6 +82,6 @@ export function listChecklistStates(text: string): boolean[] {
   if (!text.includes("[") || !/\[[ xX]\]/.test(text)) return [];
   return blockParser
     .parse(text, {})
-    .filter((block) => block.type === "inline" && block.markup !== "")
-    .map(isCheckedItem);
+    .flatMap((block) => block.attrGet("checklistState") ?? [])
+    .map((state) => state === "checked");
 }

@@ -42,7 +42,7 @@ export function resolveRelativeDates(text: string, today: CalendarDate): string 
 }
 
 export function setChecklistMark(text: string, itemIndex: number, isChecked: boolean): string {
-  const item = parseNote(text).checklistItems[itemIndex];
-  if (!item) return text;
-  return text.slice(0, item.markOffset) + (isChecked ? "x" : " ") + text.slice(item.markOffset + 1);
+  const markOffset = parseNote(text).checklistMarkOffsets[itemIndex];
+  if (markOffset === undefined) return text;
+  return text.slice(0, markOffset) + (isChecked ? "x" : " ") + text.slice(markOffset + 1);
 }

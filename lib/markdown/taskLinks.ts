@@ -5,12 +5,10 @@ import { replaceTokens, unlinkTokens } from "./rewriteNote";
 import { formatTaskLink } from "./tokenSyntax";
 
 /** Returns each token's binding by token index. Surplus tokens share the last one of their title. */
-export function matchBindings(
-  { text, links }: LinkedText,
-  note = parseNote(text),
-): (LinkBinding | undefined)[] {
+export function matchBindings({ text, links }: LinkedText): (LinkBinding | undefined)[] {
+  if (links.length === 0) return [];
   const linksByTitle = groupBy(links, (link) => link.title);
-  return note.tokens.map((token) => {
+  return parseNote(text).tokens.map((token) => {
     const candidates = token.kind === "taskLink" ? linksByTitle.get(token.value) : undefined;
     return candidates && candidates.length > 1 ? candidates.shift() : candidates?.[0];
   });

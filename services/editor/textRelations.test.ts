@@ -26,6 +26,16 @@ test("rewrites a link when its task is renamed", async () => {
   });
 });
 
+test("rewrites a link in a table cell when the previous title had a pipe", async () => {
+  const { context } = await createTestAccount();
+  const targetId = await addTask(context, "Q1 | Plan");
+  const sourceId = await addTask(context, "Source", { body: "a | b\n-|-\n[[Q1 \\| Plan]] | c" });
+
+  await updateTask(context, targetId, { title: "Roadmap" });
+
+  expect((await getTask(context, sourceId)).body).toBe("a | b\n-|-\n[[Roadmap]] | c");
+});
+
 test("rewrites a link in a log entry", async () => {
   const { context, targetId, sourceId } = await createLinkedTasks();
   await addLogEntry(context, sourceId, { type: "note", text: "Read [[Plan]]" });

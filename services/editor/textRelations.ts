@@ -21,7 +21,7 @@ type Mention = ReturnType<typeof listMentions>[number];
 /** In a log entry, only task links make relations. */
 function listMentions({ taskId, logEntryId = null, text, links = [] }: TextSource) {
   const { tokens } = parseNote(text);
-  const bindings = tokens.length > 0 ? matchBindings({ text, links }) : [];
+  const bindings = matchBindings({ text, links });
   return tokens
     .map(({ kind, value }, tokenIndex) => ({
       taskId,
