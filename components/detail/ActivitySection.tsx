@@ -4,13 +4,11 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { SPACING } from "../../constants/design/tokens";
-import { PAGE_SIZE } from "../../constants/limits";
 import { useDates } from "../../contexts/DateContext";
-import { INITIAL_SECTION_ROW_COUNT, useActivity } from "../../hooks/editor/noteQueries";
 import { useRunAction } from "../../hooks/useRunAction";
-import { setChecklistMark } from "../../lib/markdown/rewriteNote";
 import type { FocusActivity, LogEntry } from "../../services/editor/activity";
-import { updateLogEntry } from "../../services/editor/logEntries";
+import type { DetailContent } from "../../services/editor/getDetailContent";
+import { setLogChecklistItem } from "../../services/editor/logEntries";
 import { MarkdownView } from "../shared/MarkdownView";
 import { ListCard } from "../ui/Card";
 import { Icon } from "../ui/Icon";
@@ -21,7 +19,6 @@ import { Text } from "../ui/Text";
 import { TextButton } from "../ui/TextButton";
 import { LogEntrySheet } from "./LogEntrySheet";
 import { LOG_ENTRY_STYLES } from "./logEntryStyles";
-import { SectionError } from "./SectionError";
 
 function FocusRow({ session }: { session: FocusActivity }) {
   const { t } = useTranslation();
@@ -44,8 +41,7 @@ function LogEntryRow({ entry, onEdit }: { entry: LogEntry; onEdit: () => void })
   const caption = `${t(`detail.log.types.${entry.type}`)} · ${formatInstant(entry.at)}`;
 
   function setChecklistItem(itemIndex: number, isChecked: boolean) {
-    const text = setChecklistMark(entry.text, itemIndex, isChecked);
-    return runAction((context) => updateLogEntry(context, entry.id, { ...entry, text }));
+    return runAction((context) => setLogChecklistItem(context, entry.id, itemIndex, isChecked));
   }
 
   return (
@@ -68,13 +64,16 @@ function LogEntryRow({ entry, onEdit }: { entry: LogEntry; onEdit: () => void })
   );
 }
 
+interface ActivitySectionProps {
+  taskId: string;
+  page: DetailContent["activity"];
+  onShowMore: () => void;
+}
+
 /** One timeline of the task's log entries and focus sessions. */
-export function ActivitySection({ taskId }: { taskId: string }) {
+export function ActivitySection({ taskId, page, onShowMore }: ActivitySectionProps) {
   const { t } = useTranslation();
-  const [rowCount, setRowCount] = useState(INITIAL_SECTION_ROW_COUNT);
   const [sheet, setSheet] = useState<{ entry?: LogEntry } | null>(null);
-  // The extra row tells whether there are more.
-  const { data: items, isError, refetch } = useActivity(taskId, rowCount + 1);
 
   return (
     <View>
@@ -82,31 +81,21 @@ export function ActivitySection({ taskId }: { taskId: string }) {
         title={t("detail.activity")}
         action={{ label: t("detail.log.add"), onPress: () => setSheet({}) }}
       />
-      {isError && <SectionError onRetry={refetch} />}
-      {items && (
-        <ListCard>
-          {items.length === 0 && (
-            <Text variant="caption" color="hint" style={styles.emptyMessage}>
-              {t("detail.noActivity")}
-            </Text>
-          )}
-          {items
-            .slice(0, rowCount)
-            .map((item) =>
-              item.type === "focus" ? (
-                <FocusRow key={item.id} session={item} />
-              ) : (
-                <LogEntryRow key={item.id} entry={item} onEdit={() => setSheet({ entry: item })} />
-              ),
-            )}
-          {items.length > rowCount && (
-            <TextButton
-              label={t("common.showMore")}
-              onPress={() => setRowCount(rowCount + PAGE_SIZE)}
-            />
-          )}
-        </ListCard>
-      )}
+      <ListCard>
+        {page.rows.length === 0 && (
+          <Text variant="caption" color="hint" style={styles.emptyMessage}>
+            {t("detail.noActivity")}
+          </Text>
+        )}
+        {page.rows.map((item) =>
+          item.type === "focus" ? (
+            <FocusRow key={item.id} session={item} />
+          ) : (
+            <LogEntryRow key={item.id} entry={item} onEdit={() => setSheet({ entry: item })} />
+          ),
+        )}
+        {page.hasMoreRows && <TextButton label={t("common.showMore")} onPress={onShowMore} />}
+      </ListCard>
       {sheet && (
         <LogEntrySheet taskId={taskId} entry={sheet.entry} onClose={() => setSheet(null)} />
       )}

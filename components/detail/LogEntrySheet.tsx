@@ -1,8 +1,7 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { useFeedback } from "../../contexts/FeedbackContext";
-import { getDiscardRequest } from "../../hooks/editor/useTaskEditor";
+import { useConfirmDiscard } from "../../hooks/editor/useConfirmDiscard";
 import { useNoteInput } from "../../hooks/editor/useNoteInput";
 import { useRunAction } from "../../hooks/useRunAction";
 import { getErrorMessage } from "../../lib/getErrorMessage";
@@ -33,7 +32,7 @@ interface LogEntrySheetProps {
 export function LogEntrySheet({ taskId, entry, onClose }: LogEntrySheetProps) {
   const { t } = useTranslation();
   const { runAction } = useRunAction();
-  const { requestConfirmation } = useFeedback();
+  const confirmDiscard = useConfirmDiscard();
   const { type: initialType, text: initialText, links } = entry ?? NEW_ENTRY;
   const [type, setType] = useState(initialType);
   const [errorMessage, setErrorMessage] = useState<string>();
@@ -64,8 +63,8 @@ export function LogEntrySheet({ taskId, entry, onClose }: LogEntrySheetProps) {
   }
 
   async function requestClose() {
-    const isUnchanged = noteInput.getContent().text.trim() === initialText;
-    if (isUnchanged || (await requestConfirmation(getDiscardRequest(t)))) onClose();
+    const isUnchanged = type === initialType && noteInput.getContent().text.trim() === initialText;
+    if (isUnchanged || (await confirmDiscard())) onClose();
   }
 
   return (

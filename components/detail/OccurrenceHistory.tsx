@@ -1,31 +1,30 @@
-import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { PAGE_SIZE } from "../../constants/limits";
 import { useDates } from "../../contexts/DateContext";
-import { useOccurrences } from "../../hooks/tasks/taskQueries";
+import type { DetailContent } from "../../services/editor/getDetailContent";
 import { Badge } from "../ui/Badge";
 import { ListCard } from "../ui/Card";
 import { ListRow } from "../ui/ListRow";
 import { SectionTitle } from "../ui/SectionTitle";
 import { TextButton } from "../ui/TextButton";
 
-const INITIAL_ROW_COUNT = 7;
 const STATUS_TONES = { done: "done", skipped: "neutral", missed: "danger" } as const;
 
-export function OccurrenceHistory({ taskId }: { taskId: string }) {
+interface OccurrenceHistoryProps {
+  page: DetailContent["occurrences"];
+  onShowMore: () => void;
+}
+
+export function OccurrenceHistory({ page, onShowMore }: OccurrenceHistoryProps) {
   const { t } = useTranslation();
   const { formatDate } = useDates();
-  const [rowCount, setRowCount] = useState(INITIAL_ROW_COUNT);
-  // The extra row tells whether there are more.
-  const occurrences = useOccurrences(taskId, rowCount + 1).data ?? [];
-  if (occurrences.length === 0) return null;
+  if (page.rows.length === 0) return null;
 
   return (
     <View>
       <SectionTitle title={t("detail.history")} />
       <ListCard>
-        {occurrences.slice(0, rowCount).map(({ date, status }) => (
+        {page.rows.map(({ date, status }) => (
           <ListRow
             key={date}
             title={formatDate(date, "weekdayMonthDay")}
@@ -34,12 +33,7 @@ export function OccurrenceHistory({ taskId }: { taskId: string }) {
             }
           />
         ))}
-        {occurrences.length > rowCount && (
-          <TextButton
-            label={t("common.showMore")}
-            onPress={() => setRowCount(rowCount + PAGE_SIZE)}
-          />
-        )}
+        {page.hasMoreRows && <TextButton label={t("common.showMore")} onPress={onShowMore} />}
       </ListCard>
     </View>
   );

@@ -3,38 +3,41 @@ import Waypoints from "lucide-react-native/icons/waypoints";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { PAGE_SIZE } from "../../constants/limits";
-import { INITIAL_SECTION_ROW_COUNT, useTaskRelations } from "../../hooks/editor/noteQueries";
 import { openTaskInGraph } from "../../hooks/graph/graphNavigation";
-import type { RelationDirection } from "../../services/editor/taskRelations";
+import type { DetailContent } from "../../services/editor/getDetailContent";
+import type { RelationDirection, RelationPage } from "../../services/editor/taskRelations";
 import { ListCard } from "../ui/Card";
 import { ListRow } from "../ui/ListRow";
 import { SectionTitle } from "../ui/SectionTitle";
 import { TextButton } from "../ui/TextButton";
 import { AddRelationSheet } from "./AddRelationSheet";
 import { RelationRow } from "./RelationRow";
-import { SectionError } from "./SectionError";
 
-function RelationSection({ taskId, direction }: { taskId: string; direction: RelationDirection }) {
+const DIRECTIONS = ["incoming", "outgoing"] as const;
+
+interface RelationSectionProps {
+  direction: RelationDirection;
+  page: RelationPage;
+  onShowMore: (direction: RelationDirection) => void;
+}
+
+function RelationSection({ direction, page, onShowMore }: RelationSectionProps) {
   const { t } = useTranslation();
-  const [rowLimit, setRowLimit] = useState(INITIAL_SECTION_ROW_COUNT);
   const [isEditing, setIsEditing] = useState(false);
-  const { data, isError, refetch } = useTaskRelations(taskId, direction, rowLimit);
-  if (isError) return <SectionError onRetry={refetch} />;
-  if (!data?.totalCount) return null;
+  const { relations, totalCount } = page;
 
   return (
     <View>
       <SectionTitle
         title={t(`detail.${direction}`)}
-        count={data.totalCount}
+        count={totalCount}
         action={{
           label: t(isEditing ? "common.done" : "detail.manageRelations"),
           onPress: () => setIsEditing(!isEditing),
         }}
       />
       <ListCard>
-        {data.relations.map((relation) => (
+        {relations.map((relation) => (
           <RelationRow
             key={JSON.stringify(relation.edge)}
             relation={relation}
@@ -42,30 +45,35 @@ function RelationSection({ taskId, direction }: { taskId: string; direction: Rel
             isEditing={isEditing}
           />
         ))}
-        {data.totalCount > rowLimit && (
-          <TextButton
-            label={t("common.showMore")}
-            onPress={() => setRowLimit(rowLimit + PAGE_SIZE)}
-          />
+        {totalCount > relations.length && (
+          <TextButton label={t("common.showMore")} onPress={() => onShowMore(direction)} />
         )}
       </ListCard>
     </View>
   );
 }
 
-export function RelationSections({ taskId }: { taskId: string }) {
+interface RelationSectionsProps extends Pick<RelationSectionProps, "onShowMore"> {
+  content: DetailContent;
+}
+
+export function RelationSections({ content, onShowMore }: RelationSectionsProps) {
   const { t } = useTranslation();
   const [isAdding, setIsAdding] = useState(false);
-  const hasRelations = [
-    useTaskRelations(taskId, "incoming", INITIAL_SECTION_ROW_COUNT),
-    useTaskRelations(taskId, "outgoing", INITIAL_SECTION_ROW_COUNT),
-  ].some((query) => query.data?.totalCount);
+  const taskId = content.task.id;
+  const directions = DIRECTIONS.filter((direction) => content[direction].totalCount > 0);
   return (
     <>
-      <RelationSection taskId={taskId} direction="incoming" />
-      <RelationSection taskId={taskId} direction="outgoing" />
+      {directions.map((direction) => (
+        <RelationSection
+          key={direction}
+          direction={direction}
+          page={content[direction]}
+          onShowMore={onShowMore}
+        />
+      ))}
       <View>
-        {!hasRelations && <SectionTitle title={t("detail.relationsTitle")} />}
+        {directions.length === 0 && <SectionTitle title={t("detail.relationsTitle")} />}
         <ListCard>
           <ListRow
             icon={Plus}

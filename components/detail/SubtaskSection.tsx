@@ -5,6 +5,7 @@ import { StyleSheet, View, type TextInput } from "react-native";
 import { SPACING } from "../../constants/design/tokens";
 import { openTask } from "../../hooks/navigation";
 import { useTaskCompletion } from "../../hooks/tasks/useTaskCompletion";
+import { useRowLimit } from "../../hooks/useRowLimit";
 import { useRunAction } from "../../hooks/useRunAction";
 import { createTask } from "../../services/tasks/saveTask";
 import type { Task, TaskSummary } from "../../types/tasks";
@@ -60,11 +61,12 @@ function NewSubtaskRow({ parent }: { parent: Task }) {
 export function SubtaskSection({ task, subtasks }: { task: Task; subtasks: TaskSummary[] }) {
   const { t } = useTranslation();
   const { toggleDone } = useTaskCompletion();
+  const { rowLimit, loadNextPage } = useRowLimit();
   return (
     <View>
       <SectionTitle title={t("detail.subtasks")} count={subtasks.length || undefined} />
       <ListCard>
-        {subtasks.map((subtask) => (
+        {subtasks.slice(0, rowLimit).map((subtask) => (
           <View key={subtask.id} style={styles.subtaskRow}>
             <Checkbox
               label={subtask.title}
@@ -81,6 +83,9 @@ export function SubtaskSection({ task, subtasks }: { task: Task; subtasks: TaskS
             </View>
           </View>
         ))}
+        {subtasks.length > rowLimit && (
+          <TextButton label={t("common.showMore")} onPress={loadNextPage} />
+        )}
         <NewSubtaskRow parent={task} />
       </ListCard>
     </View>

@@ -1,16 +1,15 @@
 import { router, useLocalSearchParams } from "expo-router";
 import SearchX from "lucide-react-native/icons/search-x";
+import { memo } from "react";
 import { useTranslation } from "react-i18next";
-import { useAreSectionsPending } from "../../hooks/editor/noteQueries";
+import { useDetailContent, type LoadNextPage } from "../../hooks/editor/useDetailContent";
 import { goBack } from "../../hooks/navigation";
-import { useTaskDetail } from "../../hooks/tasks/taskQueries";
-import type { TaskDetail } from "../../services/tasks/getTask";
+import type { DetailContent } from "../../services/editor/getDetailContent";
 import { QueryContent } from "../shared/QueryContent";
 import { Button } from "../ui/Button";
-import { StateMessage } from "../ui/StateMessage";
 import { Screen, ScreenScrollView } from "../ui/Screen";
 import { ScreenHeader } from "../ui/ScreenHeader";
-import { Skeleton } from "../ui/Skeleton";
+import { StateMessage } from "../ui/StateMessage";
 import { ActivitySection } from "./ActivitySection";
 import { OccurrenceHistory } from "./OccurrenceHistory";
 import { RelationSections } from "./RelationSections";
@@ -20,53 +19,67 @@ import { TaskFooter } from "./TaskFooter";
 import { TaskHeaderActions } from "./TaskHeaderActions";
 import { TaskHeading } from "./TaskHeading";
 
-function TaskDetailContent({ detail }: { detail: TaskDetail }) {
-  const { task, subtasks } = detail;
+interface TaskSectionsProps {
+  content: DetailContent;
+  onShowMore: LoadNextPage;
+}
+
+/** Memoized, because the screen renders again whenever it gains or loses the focus. */
+const TaskSections = memo(function TaskSections({ content, onShowMore }: TaskSectionsProps) {
+  const { task, subtasks, activity, occurrences } = content;
   return (
     <>
       <ScreenScrollView>
         <TaskHeading task={task} />
-        <TaskBody detail={detail} />
+        <TaskBody detail={content} />
         <SubtaskSection task={task} subtasks={subtasks} />
-        <RelationSections taskId={task.id} />
-        <ActivitySection taskId={task.id} />
-        <OccurrenceHistory taskId={task.id} />
+        <RelationSections content={content} onShowMore={onShowMore} />
+        <ActivitySection
+          taskId={task.id}
+          page={activity}
+          onShowMore={() => onShowMore("activity")}
+        />
+        <OccurrenceHistory page={occurrences} onShowMore={() => onShowMore("occurrences")} />
       </ScreenScrollView>
       <TaskFooter task={task} />
     </>
   );
+});
+
+function TaskNotFound() {
+  const { t } = useTranslation();
+  return (
+    <StateMessage
+      icon={SearchX}
+      title={t("tasks.errors.notFound")}
+      message={t("detail.notFoundMessage")}
+    >
+      <Button
+        variant="secondary"
+        label={t("recycleBin.title")}
+        onPress={() => router.navigate("/recycle-bin")}
+      />
+    </StateMessage>
+  );
 }
 
 export function TaskDetailScreen() {
-  const { t } = useTranslation();
   const { taskId } = useLocalSearchParams<{ taskId: string }>();
-  const detailQuery = useTaskDetail(taskId);
-  const areSectionsPending = useAreSectionsPending(taskId);
+  const { contentQuery, loadNextPage } = useDetailContent(taskId);
 
   return (
     <Screen>
       <ScreenHeader onBack={goBack}>
-        {detailQuery.data && <TaskHeaderActions task={detailQuery.data.task} />}
+        {contentQuery.data && <TaskHeaderActions task={contentQuery.data.task} />}
       </ScreenHeader>
-      <QueryContent query={detailQuery}>
-        {(detail) => {
-          if (areSectionsPending) return <Skeleton />;
-          return detail ? (
-            <TaskDetailContent key={taskId} detail={detail} />
+      <QueryContent query={contentQuery}>
+        {(content) =>
+          content ? (
+            <TaskSections key={content.task.id} content={content} onShowMore={loadNextPage} />
           ) : (
-            <StateMessage
-              icon={SearchX}
-              title={t("tasks.errors.notFound")}
-              message={t("detail.notFoundMessage")}
-            >
-              <Button
-                variant="secondary"
-                label={t("recycleBin.title")}
-                onPress={() => router.navigate("/recycle-bin")}
-              />
-            </StateMessage>
-          );
-        }}
+            <TaskNotFound />
+          )
+        }
       </QueryContent>
     </Screen>
   );

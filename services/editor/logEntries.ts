@@ -1,6 +1,8 @@
 import { AppError } from "../../lib/AppError";
 import { logEntryInputSchema, type LogEntryInput } from "../../lib/editor/logEntryInput";
+import { setChecklistMark } from "../../lib/markdown/rewriteNote";
 import { parseInput } from "../../lib/validation";
+import type { LogEntryType } from "../../types/notes";
 import { createRowKey, getCurrentInstant, type ServiceContext } from "../context";
 import { runUndoableAction } from "../database/undo";
 import { getTaskRow } from "../tasks/taskRows";
@@ -10,6 +12,28 @@ import { insertTextRelations, replaceTextRelations } from "./textRelations";
 async function resolveLogEntryInput(context: ServiceContext, input: LogEntryInput) {
   const { type, ...linkedText } = parseInput(logEntryInputSchema, input);
   return { type, ...(await resolveLinkedText(context, linkedText)) };
+}
+
+function getLogEntryRow({ database, accountId }: ServiceContext, logEntryId: string) {
+  return database
+    .selectFrom("logEntries")
+    .select(["taskId", "text"])
+    .where((builder) => builder.and({ accountId, id: logEntryId }))
+    .executeTakeFirstOrThrow(
+      () => new AppError("detail.log.errors.notFound", `logEntryId ${logEntryId} does not exist`),
+    );
+}
+
+async function updateLogEntryRow(
+  { database, accountId }: ServiceContext,
+  logEntryId: string,
+  columns: { type?: LogEntryType; text: string },
+) {
+  await database
+    .updateTable("logEntries")
+    .set(columns)
+    .where((builder) => builder.and({ accountId, id: logEntryId }))
+    .execute();
 }
 
 export function addLogEntry(context: ServiceContext, taskId: string, input: LogEntryInput) {
@@ -27,20 +51,22 @@ export function addLogEntry(context: ServiceContext, taskId: string, input: LogE
 export function updateLogEntry(context: ServiceContext, logEntryId: string, input: LogEntryInput) {
   return runUndoableAction(context, async (context) => {
     const { type, text, links } = await resolveLogEntryInput(context, input);
-    const key = { accountId: context.accountId, id: logEntryId };
-    const { taskId } = await context.database
-      .selectFrom("logEntries")
-      .select("taskId")
-      .where((builder) => builder.and(key))
-      .executeTakeFirstOrThrow(
-        () => new AppError("detail.log.errors.notFound", `logEntryId ${logEntryId} does not exist`),
-      );
-    await context.database
-      .updateTable("logEntries")
-      .set({ type, text })
-      .where((builder) => builder.and(key))
-      .execute();
+    const { taskId } = await getLogEntryRow(context, logEntryId);
+    await updateLogEntryRow(context, logEntryId, { type, text });
     await replaceTextRelations(context, [{ taskId, logEntryId, text, links }]);
+  });
+}
+
+export function setLogChecklistItem(
+  context: ServiceContext,
+  logEntryId: string,
+  itemIndex: number,
+  isChecked: boolean,
+) {
+  return runUndoableAction(context, async (context) => {
+    const entry = await getLogEntryRow(context, logEntryId);
+    const text = setChecklistMark(entry.text, itemIndex, isChecked);
+    await updateLogEntryRow(context, logEntryId, { text });
   });
 }
 

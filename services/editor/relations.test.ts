@@ -23,7 +23,7 @@ async function createEdgeFixture(kind, body = "") {
 }
 
 async function listRelations(context, taskId, direction) {
-  return (await listTaskRelations(context, { taskId, direction, rowLimit: 10 })).relations;
+  return (await listTaskRelations(context, taskId, direction, 10)).relations;
 }
 
 test.each(KINDS)("refuses a duplicate %s relation", async (kind) => {

@@ -6,7 +6,7 @@ import type { ServiceContext } from "../context";
 import { toSqlList } from "../database/statements";
 import { buildBlockerTitlesSql } from "../tasks/taskSql";
 import { listTaskSummaries } from "../tasks/taskSummaries";
-import { loadTimeReference, type TimeReference } from "../tasks/timeReference";
+import { loadTimeReference } from "../tasks/timeReference";
 
 export type RelationDirection = "incoming" | "outgoing";
 
@@ -18,6 +18,11 @@ export interface TaskRelation {
   isBlocking?: boolean;
 }
 
+export interface RelationPage {
+  relations: TaskRelation[];
+  totalCount: number;
+}
+
 interface EdgeRow {
   kind: Tables["relations"]["kind"];
   /** A task id, a tag path or a date. */
@@ -25,14 +30,11 @@ interface EdgeRow {
   totalCount: number;
 }
 
-async function listBlockerIds(
-  context: ServiceContext,
-  taskId: string,
-  candidateIds: string[],
-  time: TimeReference,
-) {
+async function listBlockerIds(context: ServiceContext, taskId: string, predecessorIds: string[]) {
+  if (predecessorIds.length === 0) return [];
+  const time = await loadTimeReference(context);
   const { rows } = await sql<{ id: string }>`
-    select candidate.value as id from tasks cross join ${toSqlList(candidateIds)} as candidate
+    select candidate.value as id from tasks cross join ${toSqlList(predecessorIds)} as candidate
     where tasks.accountId = ${context.accountId} and tasks.id = ${taskId}
       and exists (${buildBlockerTitlesSql(time)} and dependency.fromTaskId = candidate.value)
   `.execute(context.database);
@@ -42,12 +44,10 @@ async function listBlockerIds(
 /** Lists a page of a task's edges, without its parent, its subtasks and deleted tasks. */
 export async function listTaskRelations(
   context: ServiceContext,
-  {
-    taskId,
-    direction,
-    rowLimit,
-  }: { taskId: string; direction: RelationDirection; rowLimit: number },
-): Promise<{ relations: TaskRelation[]; totalCount: number }> {
+  taskId: string,
+  direction: RelationDirection,
+  rowLimit: number,
+): Promise<RelationPage> {
   const isIncoming = direction === "incoming";
   const { rows } = await sql<EdgeRow>`
     select kind, coalesce(tasks.id, tags.path, toDate) as target, count(*) over () as totalCount
@@ -62,12 +62,14 @@ export async function listTaskRelations(
     limit ${rowLimit}
   `.execute(context.database);
 
-  const time = await loadTimeReference(context);
   const taskIds = rows
     .filter(({ kind }) => kind !== "tag" && kind !== "dateMention")
     .map((row) => row.target);
-  const tasks = await listTaskSummaries(context, taskIds, time);
-  const blockerIds = isIncoming ? await listBlockerIds(context, taskId, taskIds, time) : [];
+  const tasks = await listTaskSummaries(context, taskIds);
+  const predecessorIds = rows
+    .filter(({ kind }) => isIncoming && kind === "dependency")
+    .map((row) => row.target);
+  const blockerIds = await listBlockerIds(context, taskId, predecessorIds);
 
   const relations = rows.map(({ kind, target }): TaskRelation => {
     if (kind === "tag") return { edge: { kind, fromTaskId: taskId, tagPath: target } };

@@ -1,11 +1,14 @@
-import { screen } from "@testing-library/react-native";
+import { fireEvent, screen } from "@testing-library/react-native";
 import { Image as ExpoImage } from "expo-image";
 import { router } from "expo-router";
 import { Image } from "react-native";
+import { PAGE_SIZE } from "../../constants/limits";
 import { createRowKey } from "../../services/context";
+import { INITIAL_ROW_LIMITS } from "../../services/editor/getDetailContent";
 import { addLogEntry } from "../../services/editor/logEntries";
 import { getTask } from "../../services/tasks/getTask";
 import {
+  advanceTimers,
   createSignedInDevice,
   pressButton,
   pressControl,
@@ -33,6 +36,35 @@ test("renders every kind of Markdown block", async () => {
   );
 
   expect(screen.getByText("last")).toBeOnTheScreen();
+});
+
+test("renders the last item of a long list at the end of a long note", async () => {
+  await openDetail(`${"Paragraph\n\n".repeat(30)}${"- Item\n".repeat(30)}- Last item`);
+
+  expect(screen.getByText("Last item")).toBeOnTheScreen();
+});
+
+test.each([
+  ["subtasks", PAGE_SIZE, (context, parentId) => addTask(context, "Row", { parentId })],
+  [
+    "relations",
+    INITIAL_ROW_LIMITS.outgoing,
+    (context, taskId) => addTask(context, "Row", { predecessorIds: [taskId] }),
+  ],
+  [
+    "log entries",
+    INITIAL_ROW_LIMITS.activity,
+    (context, taskId) => addLogEntry(context, taskId, { type: "note", text: "Row" }),
+  ],
+])("shows %s one page at a time", async (_sectionName, rowLimit, addRow) => {
+  await openDetail("", async (context, taskId) => {
+    for (let index = 0; index <= rowLimit; index++) await addRow(context, taskId);
+  });
+  expect(screen.getAllByText("Row")).toHaveLength(rowLimit);
+
+  await pressButton("Show more");
+
+  expect(screen.getAllByText("Row")).toHaveLength(rowLimit + 1);
 });
 
 test("toggles a checklist item in place", async () => {
@@ -137,6 +169,27 @@ test("edits a log entry", async () => {
   await pressButton("Save");
 
   expect(screen.getByText(/words$/)).toHaveTextContent("Better words");
+});
+
+test("asks before it discards a log entry's changed type", async () => {
+  await openDetail("", addNote);
+  await pressButton(/^Edit log entry/);
+  await pressControl("radio", "Blocker");
+
+  await pressButton("Close");
+
+  expect(screen.getByText("Discard your changes?")).toBeOnTheScreen();
+});
+
+test("keeps both of two quick toggles in a log entry's checklist", async () => {
+  await openDetail("", (context, taskId) =>
+    addLogEntry(context, taskId, { type: "note", text: "- [ ] Charts\n- [ ] Notes" }),
+  );
+
+  for (const checkbox of screen.getAllByRole("checkbox")) fireEvent.press(checkbox);
+  await advanceTimers();
+
+  expect(screen.getAllByRole("checkbox", { checked: true })).toHaveLength(2);
 });
 
 test("deletes a log entry", async () => {
