@@ -77,8 +77,8 @@ function ScanStep(props: ScanReviewProps) {
 export function CameraOverlay(props: Omit<ScanReviewProps, "scan">) {
   const { t } = useTranslation();
   const scan = useTextScan();
-  const { confirmDiscard } = scan.review;
-  const requestClose = () => void confirmDiscard(props.onClose);
+  const { discardLines } = scan.review;
+  const requestClose = () => void discardLines(props.onClose);
 
   return (
     <Overlay onClose={requestClose}>
@@ -92,7 +92,7 @@ export function CameraOverlay(props: Omit<ScanReviewProps, "scan">) {
             {scan.status === "reviewing" && (
               <TextButton
                 label={t("capture.camera.retake")}
-                onPress={() => confirmDiscard(scan.restartCamera)}
+                onPress={() => discardLines(scan.restartCamera)}
               />
             )}
           </ScreenHeader>

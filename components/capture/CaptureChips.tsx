@@ -49,8 +49,15 @@ export function CaptureChips({ entry, onOpenSheet }: CaptureChipsProps) {
     };
   }
 
-  function removeDefaultTag(path: string) {
-    entry.pickFields({ tags: (defaults.tags ?? []).filter((otherPath) => otherPath !== path) });
+  function getTagChipProps(path: string) {
+    const fieldName = t("tags.filterLabel");
+    const phrases = parsed?.phrases.tags[parsed.tags.indexOf(path)];
+    const chipProps = getChipProps(fieldName, path, phrases, () =>
+      entry.pickFields({ tags: defaults.tags?.filter((otherPath) => otherPath !== path) }),
+    );
+    if (phrases) return chipProps;
+    const accessibilityLabel = t("common.removeItem", { label: chipProps.accessibilityLabel });
+    return { ...chipProps, accessibilityLabel };
   }
 
   return (
@@ -73,17 +80,7 @@ export function CaptureChips({ entry, onOpenSheet }: CaptureChipsProps) {
         )}
       />
       {input.tags.map((path) => (
-        <Chip
-          key={path}
-          icon={Hash}
-          trailingIcon={X}
-          {...getChipProps(
-            t("bulk.tag.action"),
-            path,
-            parsed?.phrases.tags[parsed.tags.indexOf(path)],
-            () => removeDefaultTag(path),
-          )}
-        />
+        <Chip key={path} icon={Hash} trailingIcon={X} {...getTagChipProps(path)} />
       ))}
       <Chip
         leading={<Dot color={input.priority} />}

@@ -16,7 +16,7 @@ export function EditorCaptureButtons({ bodyEditor }: { bodyEditor: BodyEditor })
   const closeSource = () => setOpenSource(null);
 
   async function fillEditor({ lines, photo }: CapturedLines) {
-    bodyEditor.insertText(lines.join("\n"));
+    bodyEditor.insertScannedText(lines.join("\n"));
     if (photo) await bodyEditor.attachFile(photo);
     return true;
   }
@@ -36,7 +36,7 @@ export function EditorCaptureButtons({ bodyEditor }: { bodyEditor: BodyEditor })
         onPress={() => setOpenSource("camera")}
       />
       {openSource === "voice" && (
-        <VoiceSheet onText={bodyEditor.insertText} onClose={closeSource} />
+        <VoiceSheet onText={bodyEditor.insertDictatedText} onClose={closeSource} />
       )}
       {openSource === "camera" && (
         <CameraOverlay onFillTask={fillEditor} onCreateTasks={createTasks} onClose={closeSource} />

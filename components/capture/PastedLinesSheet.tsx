@@ -28,7 +28,7 @@ export function PastedLinesSheet({
     <Sheet
       title={t("capture.lines.pastedTitle")}
       subtitle={t("capture.lines.hint")}
-      onClose={() => void review.confirmDiscard(onClose)}
+      onClose={() => void review.discardLines(onClose)}
       footer={
         <LineButtons
           result={{ lines: review.chosenTexts }}

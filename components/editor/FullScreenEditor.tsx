@@ -1,4 +1,4 @@
-import { useRef, useState } from "react";
+import { useRef } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView, View } from "react-native";
 import { KeyboardAvoidingView } from "react-native-keyboard-controller";
@@ -19,18 +19,19 @@ interface FullScreenEditorProps {
   onExit: () => void;
 }
 
-/** The body alone, above a preview that follows the typing. A picker takes the preview's room. */
+/** The body alone, above a preview that follows the typing. An open picker hides the preview. */
 export function FullScreenEditor({ bodyEditor, isPreviewShown, onExit }: FullScreenEditorProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { top, bottom } = useSafeAreaInsets();
   const { noteInput } = bodyEditor;
   const previewRef = useRef<ScrollView>(null);
-  const [previewHeight, setPreviewHeight] = useState(0);
+  const previewHeightRef = useRef(0);
   useBackButton(onExit);
 
   /** Scrolls as far through the preview as the cursor is through the text. */
   function scrollPreviewToCursor(_contentWidth: number, contentHeight: number) {
+    const previewHeight = previewHeightRef.current;
     const fraction = noteInput.getSelection().end / Math.max(1, noteInput.getContent().text.length);
     const y = Math.max(0, contentHeight - previewHeight) * fraction;
     if (previewHeight > 0) previewRef.current?.scrollTo({ y, animated: false });
@@ -50,7 +51,7 @@ export function FullScreenEditor({ bodyEditor, isPreviewShown, onExit }: FullScr
         <ScrollView
           ref={previewRef}
           keyboardShouldPersistTaps="always"
-          onLayout={(event) => setPreviewHeight(event.nativeEvent.layout.height)}
+          onLayout={(event) => (previewHeightRef.current = event.nativeEvent.layout.height)}
           onContentSizeChange={scrollPreviewToCursor}
           style={[styles.previewPane, noteInput.trigger && styles.hidden]}
           contentContainerStyle={styles.preview}

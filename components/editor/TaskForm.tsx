@@ -1,15 +1,14 @@
+import { zodResolver } from "@hookform/resolvers/zod";
 import Eye from "lucide-react-native/icons/eye";
 import FileClock from "lucide-react-native/icons/file-clock";
-import { useState } from "react";
-import { FormProvider } from "react-hook-form";
+import { memo, useState } from "react";
+import { FormProvider, useForm, useFormState, type UseFormReturn } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { Keyboard } from "react-native";
-import { KeyboardStickyView } from "react-native-keyboard-controller";
-import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { SPACING } from "../../constants/design/tokens";
 import { useBodyEditor } from "../../hooks/editor/useBodyEditor";
 import { useTaskEditor } from "../../hooks/editor/useTaskEditor";
 import { getFieldErrorMessage } from "../../hooks/formErrors";
+import { taskInputSchema, type TaskInput } from "../../lib/tasks/taskInput";
 import type { EditorState } from "../../services/editor/drafts";
 import { RescheduleSheet } from "../shared/RescheduleSheet";
 import { Banner } from "../ui/Banner";
@@ -17,7 +16,6 @@ import { Button } from "../ui/Button";
 import { Divider } from "../ui/Card";
 import { FieldError } from "../ui/FieldError";
 import { IconButton } from "../ui/IconButton";
-import { ScreenScrollView } from "../ui/Screen";
 import { ScreenHeader } from "../ui/ScreenHeader";
 import { BodyInput } from "./BodyInput";
 import { BodyAttachments, BodyPreview } from "./BodyPreview";
@@ -25,6 +23,7 @@ import { EditorToolbar } from "./EditorToolbar";
 import { FullScreenEditor } from "./FullScreenEditor";
 import { TaskOptionChips } from "./TaskOptionChips";
 import { TitleField } from "./TitleField";
+import { ToolbarScrollView } from "./ToolbarScrollView";
 
 const INITIAL_MODE = { isFullScreen: false, isPreviewShown: false };
 
@@ -34,14 +33,25 @@ interface TaskFormProps {
   onReload: () => void;
 }
 
-export function TaskForm({ editorState, onReload }: TaskFormProps) {
+/** The error of a save that concerns no one field. */
+function FormError() {
+  const { errors } = useFormState<TaskInput>();
+  return <FieldError message={getFieldErrorMessage(errors.root)} />;
+}
+
+/** Memoized, because `useForm` renders its component again as soon as that mounts. */
+const TaskFormContent = memo(function TaskFormContent({
+  form,
+  editorState,
+  onReload,
+}: TaskFormProps & { form: UseFormReturn<TaskInput> }) {
   const { t } = useTranslation();
-  const { bottom } = useSafeAreaInsets();
-  const { form, saveTask, discardChanges, closeEditor, reschedulePrompt } =
-    useTaskEditor(editorState);
+  const { saveTask, discardChanges, closeEditor, reschedulePrompt } = useTaskEditor(
+    form,
+    editorState,
+  );
   const bodyEditor = useBodyEditor(form, editorState);
   const [mode, setMode] = useState(INITIAL_MODE);
-  const [toolbarHeight, setToolbarHeight] = useState(0);
   const { isFullScreen, isPreviewShown } = mode;
   const { noteInput } = bodyEditor;
   const { taskId } = editorState.draft;
@@ -49,8 +59,9 @@ export function TaskForm({ editorState, onReload }: TaskFormProps) {
 
   function changeMode(nextMode: typeof mode) {
     noteInput.closeTrigger();
-    noteInput.refreshInput();
-    if (nextMode.isPreviewShown && !nextMode.isFullScreen) Keyboard.dismiss();
+    const hasBodyInput = nextMode.isFullScreen || !nextMode.isPreviewShown;
+    if (hasBodyInput) noteInput.refreshInput();
+    else Keyboard.dismiss();
     setMode(nextMode);
   }
 
@@ -66,7 +77,7 @@ export function TaskForm({ editorState, onReload }: TaskFormProps) {
   }
 
   return (
-    <FormProvider {...form}>
+    <>
       <ScreenHeader
         {...(isFullScreen
           ? { title: t("editor.bodyLabel"), onBack: toggleFullScreen }
@@ -87,47 +98,56 @@ export function TaskForm({ editorState, onReload }: TaskFormProps) {
           onExit={toggleFullScreen}
         />
       ) : (
-        <>
-          <ScreenScrollView keyboardClearance={toolbarHeight - bottom + SPACING.xl}>
-            {editorState.isRestored && (
-              <Banner
-                icon={FileClock}
-                message={t("editor.draftRestored")}
-                action={{
-                  label: t("editor.discard.confirm"),
-                  onPress: () => discardChanges(onReload),
-                }}
-              />
-            )}
-            <FieldError message={getFieldErrorMessage(form.formState.errors.root)} />
-            <TitleField
-              key={bodyEditor.titleRevision}
-              autoFocus={!taskId && mode === INITIAL_MODE}
-              onFocus={noteInput.closeTrigger}
-              onSubmitEditing={noteInput.focusInput}
-            />
-            <TaskOptionChips taskId={taskId} />
-            <Divider />
-            {isPreviewShown ? (
-              <BodyPreview bodyEditor={bodyEditor} />
-            ) : (
-              <>
-                <BodyInput noteInput={noteInput} />
-                <BodyAttachments bodyEditor={bodyEditor} />
-              </>
-            )}
-          </ScreenScrollView>
-          {!isPreviewShown && (
-            <KeyboardStickyView
-              offset={{ opened: bottom }}
-              onLayout={(event) => setToolbarHeight(event.nativeEvent.layout.height)}
-            >
+        <ToolbarScrollView
+          toolbar={
+            !isPreviewShown && (
               <EditorToolbar bodyEditor={bodyEditor} onToggleFullScreen={toggleFullScreen} />
-            </KeyboardStickyView>
+            )
+          }
+        >
+          {editorState.isRestored && (
+            <Banner
+              icon={FileClock}
+              message={t("editor.draftRestored")}
+              action={{
+                label: t("editor.discard.confirm"),
+                onPress: () => discardChanges(onReload),
+              }}
+            />
           )}
-        </>
+          <FormError />
+          <TitleField
+            key={bodyEditor.titleRevision}
+            autoFocus={!taskId && mode === INITIAL_MODE}
+            onFocus={noteInput.closeTrigger}
+            onSubmitEditing={noteInput.focusInput}
+          />
+          <TaskOptionChips taskId={taskId} />
+          <Divider />
+          {isPreviewShown ? (
+            <BodyPreview bodyEditor={bodyEditor} />
+          ) : (
+            <>
+              <BodyInput noteInput={noteInput} />
+              <BodyAttachments bodyEditor={bodyEditor} />
+            </>
+          )}
+        </ToolbarScrollView>
       )}
       {reschedulePrompt && <RescheduleSheet {...reschedulePrompt} />}
+    </>
+  );
+});
+
+export function TaskForm(props: TaskFormProps) {
+  const { baseInput, draft } = props.editorState;
+  const form = useForm<TaskInput>({
+    resolver: zodResolver(taskInputSchema),
+    defaultValues: { ...baseInput, ...draft.changes },
+  });
+  return (
+    <FormProvider {...form}>
+      <TaskFormContent form={form} {...props} />
     </FormProvider>
   );
 }

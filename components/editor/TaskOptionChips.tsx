@@ -1,6 +1,6 @@
 import Calendar from "lucide-react-native/icons/calendar";
 import Repeat from "lucide-react-native/icons/repeat";
-import { useState } from "react";
+import { memo, useState } from "react";
 import { useController, useFormContext, useFormState, useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
@@ -93,7 +93,11 @@ function ClassificationChips() {
 }
 
 /** The task's fields other than its text. `taskId` is null for a new task. */
-export function TaskOptionChips({ taskId }: { taskId: string | null }) {
+export const TaskOptionChips = memo(function TaskOptionChips({
+  taskId,
+}: {
+  taskId: string | null;
+}) {
   const { errors } = useFormState<TaskInput>();
   return (
     <View>
@@ -111,4 +115,4 @@ export function TaskOptionChips({ taskId }: { taskId: string | null }) {
       ))}
     </View>
   );
-}
+});

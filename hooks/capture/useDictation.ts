@@ -1,3 +1,4 @@
+import { useIsFocused } from "expo-router";
 import { useEffect, useState } from "react";
 import { usePlatform } from "../../contexts/PlatformContext";
 import { joinTranscripts } from "../../lib/capture/joinTranscripts";
@@ -15,6 +16,9 @@ export function useDictation(initialLanguage: Language) {
   const [transcripts, setTranscripts] = useState({ previous: "", current: "" });
   const text = joinTranscripts(transcripts.previous, transcripts.current);
   const isRecording = status === "starting" || status === "listening";
+  // A notification can open another screen, which hides the sheet and leaves it mounted.
+  const isFocused = useIsFocused();
+  if (isRecording && !isFocused) setStatus("interrupted");
 
   useEffect(() => {
     if (!isRecording) return;

@@ -1,6 +1,5 @@
 import { useCallback, useState } from "react";
-import { useTranslation } from "react-i18next";
-import { useFeedback } from "../../contexts/FeedbackContext";
+import { useConfirmDiscard } from "../editor/useConfirmDiscard";
 
 export interface ReviewedLine {
   initialText: string;
@@ -14,8 +13,7 @@ function createLines(texts: readonly string[]): ReviewedLine[] {
 
 /** Lines of text that the user chooses from and corrects. */
 export function useLineReview(initialTexts: readonly string[] = []) {
-  const { t } = useTranslation();
-  const { requestConfirmation } = useFeedback();
+  const confirmDiscard = useConfirmDiscard();
   const [lines, setLines] = useState(() => createLines(initialTexts));
   const updateLine = useCallback((lineIndex: number, changes: Partial<ReviewedLine>) => {
     setLines((lines) =>
@@ -24,17 +22,9 @@ export function useLineReview(initialTexts: readonly string[] = []) {
   }, []);
 
   /** Drops the lines and calls `onDiscarded`, after a question if any was corrected. */
-  async function confirmDiscard(onDiscarded: () => void) {
-    const isConfirmed =
-      lines.every((line) => line.text === line.initialText) ||
-      (await requestConfirmation({
-        title: t("editor.discard.title"),
-        message: t("editor.discard.message"),
-        confirmLabel: t("editor.discard.confirm"),
-        cancelLabel: t("editor.discard.cancel"),
-        isDestructive: true,
-      }));
-    if (!isConfirmed) return;
+  async function discardLines(onDiscarded: () => void) {
+    const hasCorrections = lines.some((line) => line.text !== line.initialText);
+    if (hasCorrections && !(await confirmDiscard())) return;
     setLines([]);
     onDiscarded();
   }
@@ -45,7 +35,7 @@ export function useLineReview(initialTexts: readonly string[] = []) {
       .filter((line) => line.isChosen)
       .map((line) => line.text.trim())
       .filter(Boolean),
-    confirmDiscard,
+    discardLines,
     updateLine,
     resetLines: (texts: readonly string[]) => setLines(createLines(texts)),
     setAllChosen: (isChosen: boolean) => setLines(lines.map((line) => ({ ...line, isChosen }))),

@@ -1,8 +1,9 @@
 import { useState } from "react";
 import type { UseFormReturn } from "react-hook-form";
 import { isImage } from "../../lib/attachments/attachment";
+import { getWordSeparator } from "../../lib/capture/joinTranscripts";
 import { splitTitle } from "../../lib/editor/splitTitle";
-import { buildLineInsertion, findChangedRange } from "../../lib/editor/textEdits";
+import { buildLineInsertion, buildRewrite } from "../../lib/editor/textEdits";
 import { setChecklistMark } from "../../lib/markdown/rewriteNote";
 import { formatImageReference, removeImageReferences } from "../../lib/markdown/urls";
 import type { TaskInput } from "../../lib/tasks/taskInput";
@@ -30,12 +31,7 @@ export function useBodyEditor(form: UseFormReturn<TaskInput>, { baseInput, draft
     const { text } = noteInput.getContent();
     const nextText = rewrite(text);
     if (nextText === text) return;
-    const { start, end } = findChangedRange(text, nextText, { start: 0, end: 0 });
-    noteInput.applyEdit({
-      start,
-      end,
-      text: nextText.slice(start, end + nextText.length - text.length),
-    });
+    noteInput.applyEdit(buildRewrite(text, nextText, noteInput.getSelection().end));
   }
 
   function insertLines(lines: string) {
@@ -44,15 +40,30 @@ export function useBodyEditor(form: UseFormReturn<TaskInput>, { baseInput, draft
     );
   }
 
-  /** Fills an empty title with the first line of `text`, and inserts the rest at the cursor. */
-  function insertText(text: string) {
-    const hasTitle = form.getValues("title").trim() !== "";
-    const { title, body } = hasTitle ? { body: text } : splitTitle(text);
+  /** Fills an empty title with the first line of `text`. Returns the text that remains. */
+  function fillEmptyTitle(text: string): string {
+    if (form.getValues("title").trim() !== "") return text;
+    const { title, body } = splitTitle(text);
     if (title) {
       form.setValue("title", title, { shouldValidate: true });
       setTitleRevision((revision) => revision + 1);
     }
-    if (body) noteInput.applyEdit({ ...noteInput.getSelection(), text: body });
+    return body;
+  }
+
+  function insertScannedText(scannedText: string) {
+    const lines = fillEmptyTitle(scannedText);
+    if (lines) insertLines(lines);
+  }
+
+  function insertDictatedText(dictatedText: string) {
+    const words = fillEmptyTitle(dictatedText);
+    if (!words) return;
+    const { text } = noteInput.getContent();
+    const { start, end } = noteInput.getSelection();
+    const prefix = getWordSeparator(text.slice(0, start), words);
+    const suffix = getWordSeparator(words, text.slice(end));
+    noteInput.applyEdit({ start, end, text: prefix + words + suffix });
   }
 
   /** Takes over `file`, which is deleted from the cache. An image is also shown at the cursor. */
@@ -77,7 +88,15 @@ export function useBodyEditor(form: UseFormReturn<TaskInput>, { baseInput, draft
     rewriteBody((text) => setChecklistMark(text, itemIndex, isChecked));
   }
 
-  return { noteInput, titleRevision, insertText, attachFile, removeAttachment, setChecklistItem };
+  return {
+    noteInput,
+    titleRevision,
+    insertScannedText,
+    insertDictatedText,
+    attachFile,
+    removeAttachment,
+    setChecklistItem,
+  };
 }
 
 export type BodyEditor = ReturnType<typeof useBodyEditor>;

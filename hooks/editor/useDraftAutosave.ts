@@ -2,7 +2,7 @@ import { useEffect, useEffectEvent, useRef } from "react";
 import type { UseFormReturn } from "react-hook-form";
 import { useAccount } from "../../contexts/AccountContext";
 import type { TaskInput } from "../../lib/tasks/taskInput";
-import { deleteDraft, storeDraft, type TaskDraft } from "../../services/editor/drafts";
+import { deleteDraft, hasText, storeDraft, type TaskDraft } from "../../services/editor/drafts";
 import { useAppStateListener } from "../useAppStateListener";
 
 const AUTOSAVE_INTERVAL_MS = 300;
@@ -29,13 +29,14 @@ export function useDraftAutosave(form: UseFormReturn<TaskInput>, getDraft: () =>
   }
 
   const flushDraftFromEffect = useEffectEvent(flushDraft);
+  const hasDraftText = useEffectEvent(() => hasText(getDraft().changes));
   useEffect(() => {
-    const unsubscribe = form.subscribe({
-      formState: { values: true },
-      callback: () => {
-        timeoutRef.current ??= setTimeout(() => flushDraftFromEffect(), AUTOSAVE_INTERVAL_MS);
-      },
-    });
+    function scheduleFlush() {
+      timeoutRef.current ??= setTimeout(() => flushDraftFromEffect(), AUTOSAVE_INTERVAL_MS);
+    }
+    // Text from the one-line entry or a scan exists nowhere else, even if it is never edited.
+    if (hasDraftText()) scheduleFlush();
+    const unsubscribe = form.subscribe({ formState: { values: true }, callback: scheduleFlush });
     return () => {
       unsubscribe();
       void flushDraftFromEffect();

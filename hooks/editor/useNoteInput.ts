@@ -28,7 +28,7 @@ function toCursor(offset: number): TextRange {
 /** Drives a Markdown input. The text is kept in a ref, so ordinary typing renders nothing. */
 export function useNoteInput({ taskId, initialContent, onChange }: NoteInputOptions) {
   const { serviceContext } = useAccount();
-  const [input, setInput] = useState<TextInput | null>(null);
+  const inputRef = useRef<TextInput>(null);
   const contentRef = useRef(initialContent);
   const selectionRef = useRef(toCursor(initialContent.text.length));
   const { textProps, isOverriding, overrideInput, releaseInput } = useInputOverride(
@@ -69,7 +69,7 @@ export function useNoteInput({ taskId, initialContent, onChange }: NoteInputOpti
     selectionRef.current = toCursor(edit.start + (edit.cursorOffset ?? edit.text.length));
     setTrigger(null);
     refreshInput();
-    input?.focus();
+    inputRef.current?.focus();
   }
 
   async function bindTypedLinks() {
@@ -133,14 +133,14 @@ export function useNoteInput({ taskId, initialContent, onChange }: NoteInputOpti
     ambiguousLinks: ambiguities[0],
     inputProps: {
       ...textProps,
-      ref: setInput,
+      ref: inputRef,
       multiline: true,
       onChangeText: readTypedText,
       onSelectionChange: readSelection,
     },
     getContent: () => contentRef.current,
     getSelection: () => selectionRef.current,
-    focusInput: () => input?.focus(),
+    focusInput: () => inputRef.current?.focus(),
     closeTrigger: () => setTrigger(null),
     applyEdit,
     refreshInput,

@@ -1,18 +1,17 @@
-import { zodResolver } from "@hookform/resolvers/zod";
-import type { TFunction } from "i18next";
 import { useRef } from "react";
-import { useForm } from "react-hook-form";
+import type { UseFormReturn } from "react-hook-form";
 import { useTranslation } from "react-i18next";
+import { useAccount } from "../../contexts/AccountContext";
 import { useDates } from "../../contexts/DateContext";
-import { useFeedback } from "../../contexts/FeedbackContext";
 import { getChangedFields } from "../../lib/editor/getChangedFields";
 import { resolveSchedule } from "../../lib/tasks/schedule";
-import { taskInputSchema, type TaskInput } from "../../lib/tasks/taskInput";
+import type { TaskInput } from "../../lib/tasks/taskInput";
 import { writeWithMoves } from "../../services/calendar/reschedule";
 import type { ServiceContext } from "../../services/context";
 import {
   commitDraft,
   discardDraft,
+  hasText,
   loadEditorState,
   type EditorState,
 } from "../../services/editor/drafts";
@@ -21,6 +20,7 @@ import { setServiceError } from "../formErrors";
 import { goBack } from "../navigation";
 import { useAccountQuery } from "../useAccountQuery";
 import { useRunAction } from "../useRunAction";
+import { useConfirmDiscard } from "./useConfirmDiscard";
 import { useDraftAutosave } from "./useDraftAutosave";
 
 /** Loads once for each `loadKey`: later writes must not reset the form. */
@@ -36,16 +36,6 @@ export function useEditorState(
   );
 }
 
-export function getDiscardRequest(t: TFunction) {
-  return {
-    title: t("editor.discard.title"),
-    message: t("editor.discard.message"),
-    confirmLabel: t("editor.discard.confirm"),
-    cancelLabel: t("editor.discard.cancel"),
-    isDestructive: true,
-  };
-}
-
 /** A body is stored with its links, so that a rename before the draft is saved breaks none. */
 function getDraftChanges(baseInput: TaskInput, values: TaskInput): Partial<TaskInput> {
   const changes = getChangedFields(baseInput, values);
@@ -53,21 +43,20 @@ function getDraftChanges(baseInput: TaskInput, values: TaskInput): Partial<TaskI
   return hasTextChange ? { ...changes, body: values.body, links: values.links } : changes;
 }
 
-export function useTaskEditor({ baseInput, draft, isRestored }: EditorState) {
+export function useTaskEditor(
+  form: UseFormReturn<TaskInput>,
+  { baseInput, draft, isRestored }: EditorState,
+) {
   const { t } = useTranslation();
-  const { runAction } = useRunAction();
-  const { requestConfirmation } = useFeedback();
+  const { serviceContext } = useAccount();
+  const { runAction, showErrorToast } = useRunAction();
+  const confirmDiscard = useConfirmDiscard();
   const { today } = useDates();
   const { requestSuccessorMoves, reschedulePrompt } = useReschedulePrompt();
-  const initialValues = { ...baseInput, ...draft.changes };
-  const form = useForm<TaskInput>({
-    resolver: zodResolver(taskInputSchema),
-    defaultValues: initialValues,
-  });
   const getDraft = () => ({ ...draft, changes: getDraftChanges(baseInput, form.getValues()) });
   const { flushDraft, stopAutosave } = useDraftAutosave(form, getDraft);
   // The screen still takes taps while it animates away.
-  const isSavedRef = useRef(false);
+  const isClosedRef = useRef(false);
 
   /** Resolves to the successors to move with the task, or to null to cancel the save. */
   async function askAboutSuccessors() {
@@ -80,9 +69,9 @@ export function useTaskEditor({ baseInput, draft, isRestored }: EditorState) {
     ]);
   }
 
-  /** Resolves to whether the task is saved. */
+  /** Resolves to false if the editor stays open. */
   async function saveTask() {
-    if (isSavedRef.current) return true;
+    if (isClosedRef.current) return true;
     await form.handleSubmit(async () => {
       await flushDraft();
       const moves = await askAboutSuccessors();
@@ -91,28 +80,32 @@ export function useTaskEditor({ baseInput, draft, isRestored }: EditorState) {
       await runAction((context) => writeWithMoves(context, moves, writeTask), {
         successMessage: t(draft.taskId ? "editor.saved" : "editor.created"),
         onSuccess: () => {
-          isSavedRef.current = true;
+          isClosedRef.current = true;
           stopAutosave();
           goBack();
         },
         onError: (error) => setServiceError(form, error),
       });
     })();
-    return isSavedRef.current;
+    return isClosedRef.current;
   }
 
+  /** No other screen reads drafts, so this write reloads no query. */
   async function discardChanges(onDiscarded: () => void) {
+    if (isClosedRef.current) return;
+    isClosedRef.current = true;
     stopAutosave();
-    await runAction((context) => discardDraft(context, draft.id));
+    await discardDraft(serviceContext, draft.id).catch(showErrorToast);
     onDiscarded();
   }
 
   async function closeEditor() {
-    const hasChanges = Object.keys(getChangedFields(initialValues, form.getValues())).length > 0;
-    const isConfirmed =
-      !(hasChanges || isRestored) || (await requestConfirmation(getDiscardRequest(t)));
-    if (isConfirmed) await discardChanges(goBack);
+    if (isClosedRef.current) return;
+    const editedFields = getChangedFields({ ...baseInput, ...draft.changes }, form.getValues());
+    const hasUnsavedChanges =
+      isRestored || hasText(draft.changes) || Object.keys(editedFields).length > 0;
+    if (!hasUnsavedChanges || (await confirmDiscard())) await discardChanges(goBack);
   }
 
-  return { form, saveTask, discardChanges, closeEditor, reschedulePrompt };
+  return { saveTask, discardChanges, closeEditor, reschedulePrompt };
 }

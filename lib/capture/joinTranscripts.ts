@@ -1,10 +1,12 @@
-const CHINESE_CHARACTER_PATTERN = /[\u3000-\u9FFF\uFF00-\uFFEF]/;
+const CHINESE_PAIR_PATTERN = /^[\u3000-\u9FFF\uFF00-\uFFEF]{2}$/;
 
-/** Joins two pieces of text with a space, unless both sides of the joint are Chinese. */
+/** Returns the space that separates two texts, if their adjacent characters need one. */
+export function getWordSeparator(firstText: string, secondText: string): string {
+  const characterPair = firstText.slice(-1) + secondText.charAt(0);
+  return /^\S{2}$/.test(characterPair) && !CHINESE_PAIR_PATTERN.test(characterPair) ? " " : "";
+}
+
 export function joinTranscripts(firstText: string, secondText: string): string {
   const [first, second] = [firstText.trim(), secondText.trim()];
-  const isChinese = [first.slice(-1), second.charAt(0)].every((character) =>
-    CHINESE_CHARACTER_PATTERN.test(character),
-  );
-  return [first, second].filter(Boolean).join(isChinese ? "" : " ");
+  return first + getWordSeparator(first, second) + second;
 }

@@ -1,4 +1,9 @@
-import { buildFormatEdit, buildListContinuation, findChangedRange } from "./textEdits";
+import {
+  buildFormatEdit,
+  buildListContinuation,
+  buildRewrite,
+  findChangedRange,
+} from "./textEdits";
 
 function applyEdit(text, edit) {
   return edit ? text.slice(0, edit.start) + edit.text + text.slice(edit.end) : text;
@@ -25,6 +30,19 @@ test("leaves selected white space outside bold markers", () => {
     "**a** b",
   );
 });
+
+test.each([
+  ["before", 1, 1],
+  ["inside", 3, 2],
+  ["after", 6, 3],
+])(
+  "keeps a cursor %s deleted text at its remaining neighbor",
+  (_position, cursor, expectedCursor) => {
+    const { start, cursorOffset } = buildRewrite("ab123cd", "abcd", cursor);
+
+    expect(start + cursorOffset).toBe(expectedCursor);
+  },
+);
 
 test("locates a repeated character by the selection", () => {
   expect(findChangedRange("- a\nb", "- a\n\nb", { start: 3, end: 3 })).toEqual({

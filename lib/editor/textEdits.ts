@@ -72,3 +72,11 @@ export function findChangedRange(text: string, nextText: string, selection: Text
   while (start < Math.min(end, end + shift) && text[start] === nextText[start]) start++;
   return { start, end };
 }
+
+/** Returns the edit from `text` to `nextText` that leaves `cursor` beside the same characters. */
+export function buildRewrite(text: string, nextText: string, cursor: number): TextEdit {
+  const { start, end } = findChangedRange(text, nextText, { start: 0, end: 0 });
+  const shift = nextText.length - text.length;
+  const nextCursor = cursor < end ? Math.min(cursor, start) : cursor + shift;
+  return { start, end, text: nextText.slice(start, end + shift), cursorOffset: nextCursor - start };
+}

@@ -21,6 +21,10 @@ export interface EditorState {
   isRestored: boolean;
 }
 
+export function hasText({ title, body }: Partial<TaskInput>): boolean {
+  return Boolean(title || body);
+}
+
 async function findLatestDraft({ database, accountId }: ServiceContext, taskId: string | null) {
   const row = await database
     .selectFrom("drafts")
@@ -41,8 +45,7 @@ export async function loadEditorState(
   taskId: string | null,
   initialFields: Partial<TaskInput> = {},
 ): Promise<EditorState> {
-  const hasInitialText = Boolean(initialFields.title || initialFields.body);
-  const storedDraft = hasInitialText ? undefined : await findLatestDraft(context, taskId);
+  const storedDraft = hasText(initialFields) ? undefined : await findLatestDraft(context, taskId);
   return {
     baseInput: taskId ? await getTaskInput(context, taskId) : DEFAULT_TASK_INPUT,
     draft: storedDraft ?? { id: createRowKey(context).id, taskId, changes: initialFields },

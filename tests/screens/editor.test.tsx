@@ -96,6 +96,15 @@ test("updates the full-screen preview as the user types", async () => {
   expect(screen.getByRole("heading", { name: "Agenda" })).toBeOnTheScreen();
 });
 
+test.each(["- Tent", "1. Tent"])("renumbers the previewed list %j", async (body) => {
+  await openEditor({ body });
+  await pressButton("Full screen");
+
+  await typeText("Notes", "3. Tent");
+
+  expect(screen.getByText("3.")).toBeOnTheScreen();
+});
+
 test("leaves full screen to show an error in the title", async () => {
   await openEditor();
   await typeText("Title", "");
@@ -106,7 +115,7 @@ test("leaves full screen to show an error in the title", async () => {
   expect(screen.getByText("Give the task a title")).toBeOnTheScreen();
 });
 
-test("shows the error of an oversized body in the preview", async () => {
+test("leaves the preview to show the error of an oversized body", async () => {
   await openEditor();
   await typeText("Notes", "a".repeat(32_001));
   await pressButton("Show preview");
@@ -123,6 +132,16 @@ test("toggles a checklist item in the preview", async () => {
   await pressControl("checkbox", "Charts");
 
   expect((await saveAndLoad()).body).toBe("- [x] Charts");
+});
+
+test("keeps the cursor when a checklist item is toggled in the preview", async () => {
+  const { saveAndLoad } = await openEditor({ body: "- [ ] Charts" });
+  await pressButton("Full screen");
+  await pressControl("checkbox", "Charts");
+
+  await pressButton("Insert a tag");
+
+  expect((await saveAndLoad()).body).toBe("- [x] Charts #");
 });
 
 test("creates a tag in the tag field", async () => {
