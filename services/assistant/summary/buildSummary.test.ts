@@ -101,13 +101,44 @@ test("lists the tasks of the named period and the overdue ones, and no other", a
   const expectedIds = [await addDatedTask("2027-01-02"), await addDatedTask("2027-01-20")];
   await addDatedTask("2027-01-13");
 
-  const { json, taskIds } = await buildSummary(context, {
-    kind: "question",
-    text: "What is due next week?",
-  });
+  const summary = await buildSummary(context, { kind: "question", text: "What is due next week?" });
 
-  expect(taskIds).toEqual(expectedIds);
-  expect(JSON.parse(json).isTaskListPartial).toBe(false);
+  expect(summary.taskIds).toEqual(expectedIds);
+});
+
+test("a summary that lists every relevant task says it is not partial", async () => {
+  const { context } = await createTestAccount();
+  await addTask(context, "Errand");
+
+  expect(await readSummary(context, "dailyReport")).toMatchObject({ isTaskListPartial: false });
+});
+
+test("counts each keyword apart, in titles, notes and tags", async () => {
+  const { context } = await createTestAccount();
+  await addTask(context, "Travel budget");
+  await addTask(context, "Errand", { body: "Before travel" });
+  await addTask(context, "Errand", { tags: ["travel"] });
+  await addTask(context, "Errand");
+
+  const { totals } = await readSummary(context, "question", "Any travel, budget or garden tasks?");
+
+  expect(Object.entries(totals.open).filter(([name]) => name.startsWith("containing"))).toEqual([
+    ["containing 'travel'", 3],
+    ["containing 'budget'", 1],
+  ]);
+});
+
+test("a keyword in the title ranks above one in the notes", async () => {
+  const { context } = await createTestAccount();
+  await addTask(context, "Errand", { body: "Before travel", priority: "high" });
+  await addTask(context, "Travel", { priority: "low" });
+
+  const summary = await readSummary(context, "question", "Any travel?");
+
+  expect(findList(summary, "Tasks that may match").items).toMatchObject([
+    { title: "Travel" },
+    { title: "Errand" },
+  ]);
 });
 
 test("counts each occurrence of a repeating task", async () => {

@@ -10,8 +10,9 @@ import { getTaskRow } from "../../tasks/taskRows";
 import { buildIsBlockedSql, IS_COMPLETED_SQL, IS_OPEN_SQL } from "../../tasks/taskSql";
 import { loadTimeReference } from "../../tasks/timeReference";
 import { listFocusedTasks, listLogEntries } from "./activityLists";
-import { countByDay, countTasks, sumFocusTime } from "./counts";
-import { describeTasksInDetail, findMatchingTasks, listTasks } from "./taskLists";
+import { countByDay, countTasks, sumFocusTime, type CountConditions } from "./counts";
+import { findMatchingTasks, type TaskMatches } from "./findMatchingTasks";
+import { describeTasksInDetail, listTasks } from "./taskLists";
 import {
   buildCompletedOccurrencesSql,
   buildCompletedSet,
@@ -28,17 +29,21 @@ const MAX_ITEMIZED_DAY_COUNT = 31;
 const MAX_MATCH_NOTE_LENGTH = 160;
 const MAX_SPLIT_NOTE_LENGTH = 1500;
 
-async function summarizePeriod(context: SummaryContext, period: Period, keywords: string[]) {
+async function summarizePeriod(
+  context: SummaryContext,
+  period: Period,
+  conditions: CountConditions,
+) {
   const completedSet = buildCompletedSet(context, period);
   const scheduledSets = await loadScheduledSets(context, period);
   const dates = `from ${period.fromDate} to ${period.toDate}`;
   return {
     counts: {
       ...period,
-      completed: await countTasks(context, completedSet, keywords),
-      due: await countTasks(context, scheduledSets.due, keywords),
-      dueAndStillOpen: await countTasks(context, scheduledSets.stillOpen, keywords),
-      missedRepeats: await countTasks(context, scheduledSets.missed, keywords),
+      completed: await countTasks(context, completedSet, conditions),
+      due: await countTasks(context, scheduledSets.due, conditions),
+      dueAndStillOpen: await countTasks(context, scheduledSets.stillOpen, conditions),
+      missedRepeats: await countTasks(context, scheduledSets.missed, conditions),
       ...(await sumFocusTime(context, period)),
     },
     lists: [
@@ -50,23 +55,22 @@ async function summarizePeriod(context: SummaryContext, period: Period, keywords
   };
 }
 
-async function countTotals(context: SummaryContext, keywords: string[]) {
+async function countTotals(context: SummaryContext, conditions: CountConditions) {
   const isBlocked = sql`${IS_OPEN_SQL} and ${buildIsBlockedSql(context.time)}`;
   const completedOccurrenceSet = [
     { clauses: buildCompletedOccurrencesSql(context), weight: sql`1` },
   ];
   return {
-    open: await countTasks(context, buildTaskSet(context, IS_OPEN_SQL), keywords),
-    overdue: await countTasks(context, buildOverdueSet(context), keywords),
-    blocked: await countTasks(context, buildTaskSet(context, isBlocked), keywords),
-    completedTasks: await countTasks(context, buildTaskSet(context, IS_COMPLETED_SQL), keywords),
-    completedRepeats: await countTasks(context, completedOccurrenceSet, keywords),
+    open: await countTasks(context, buildTaskSet(context, IS_OPEN_SQL), conditions),
+    overdue: await countTasks(context, buildOverdueSet(context), conditions),
+    blocked: await countTasks(context, buildTaskSet(context, isBlocked), conditions),
+    completedTasks: await countTasks(context, buildTaskSet(context, IS_COMPLETED_SQL), conditions),
+    completedRepeats: await countTasks(context, completedOccurrenceSet, conditions),
     ...(await sumFocusTime(context)),
   };
 }
 
-async function listMatches(context: SummaryContext, scope: QuestionScope) {
-  const { taskIds, totalCount } = await findMatchingTasks(context, scope);
+async function listMatches(context: SummaryContext, { taskIds, totalCount }: TaskMatches) {
   if (totalCount === 0) return [];
   const items = await describeTasksInDetail(context, taskIds, MAX_MATCH_NOTE_LENGTH);
   const isOfMatch = sql`taskId in ${toSqlList(taskIds)}`;
@@ -77,8 +81,9 @@ async function listMatches(context: SummaryContext, scope: QuestionScope) {
 }
 
 async function summarizeScope(context: SummaryContext, scope: QuestionScope) {
+  const matches = await findMatchingTasks(context, scope);
   const lists = [
-    ...(await listMatches(context, scope)),
+    ...(await listMatches(context, matches)),
     await listTasks(context, "Overdue tasks", buildOverdueSet(context)),
   ];
   const dayCount = scope.periods.reduce(
@@ -87,12 +92,15 @@ async function summarizeScope(context: SummaryContext, scope: QuestionScope) {
   );
   const periods = [];
   for (const period of scope.periods) {
-    const summary = await summarizePeriod(context, period, scope.keywords);
+    const summary = await summarizePeriod(context, period, matches.keywordConditions);
     const isItemized = dayCount <= MAX_ITEMIZED_DAY_COUNT && period.fromDate < period.toDate;
     periods.push({ ...summary.counts, ...(isItemized && (await countByDay(context, period))) });
     lists.push(...summary.lists);
   }
-  return { facts: { totals: await countTotals(context, scope.keywords), periods }, lists };
+  return {
+    facts: { totals: await countTotals(context, matches.keywordConditions), periods },
+    lists,
+  };
 }
 
 async function summarizeTask(context: SummaryContext, taskId: string) {

@@ -1,58 +1,45 @@
-import { sql } from "kysely";
+import { sql, type RawBuilder } from "kysely";
 import { addDays, countDaysBetween } from "../../../lib/dates/calendarDate";
 import { getDayStartInstant } from "../../../lib/dates/localTime";
 import type { Period } from "../../../types/assistant";
 import { CATEGORIES, PRIORITIES } from "../../../types/tasks";
 import type { ServiceContext } from "../../context";
-import { buildFilterSql, IS_COMPLETED_SQL } from "../../tasks/taskSql";
-import {
-  buildCompletedOccurrencesSql,
-  buildIsInPeriodSql,
-  type SummaryContext,
-  type TaskSet,
-} from "./taskSets";
+import { IS_COMPLETED_SQL } from "../../tasks/taskSql";
+import { buildCompletedOccurrencesSql, buildIsInPeriodSql, type TaskSet } from "./taskSets";
 
-/** The conditions that every set is counted under, by the name that the model reads. */
-const ATTRIBUTE_CONDITIONS = [
+/** Conditions on a row of `tasks`, by the name that the model reads. */
+export type CountConditions = Record<string, RawBuilder<unknown>>;
+
+const ATTRIBUTE_CONDITIONS: CountConditions = Object.fromEntries([
   ...PRIORITIES.map((priority) => [`${priority} priority`, sql`priority = ${priority}`] as const),
   ...CATEGORIES.flatMap((category) => [
     [category, sql`category = ${category}`] as const,
     [`high priority ${category}`, sql`category = ${category} and priority = 'high'`] as const,
   ]),
-];
+]);
 
 /** Counts `taskSet` in total, by priority, by category and by keyword. Zeros are left out. */
 export async function countTasks(
-  { database, accountId, time }: SummaryContext,
+  { database }: ServiceContext,
   taskSet: TaskSet,
-  keywords: string[],
+  keywordConditions: CountConditions,
 ): Promise<Record<string, number>> {
-  const getMatchColumn = (index: number) => sql.id(`match${index}`);
-  const matchColumns = keywords.map(
-    (searchText, index) =>
-      sql`, (${buildFilterSql(accountId, { searchText }, time)}) as ${getMatchColumn(index)}`,
-  );
-  const groupColumns = [
-    sql`category, priority`,
-    ...keywords.map((_, index) => getMatchColumn(index)),
-  ];
-  const groups = taskSet.map(
-    ({ clauses, weight }) => sql`select sum(${weight}) as weight, category, priority
-      ${sql.join(matchColumns, sql``)} ${clauses} group by ${sql.join(groupColumns)}`,
-  );
-  const conditions = [
-    ["total", sql`true`] as const,
-    ...ATTRIBUTE_CONDITIONS,
-    ...keywords.map((word, index) => [`containing '${word}'`, getMatchColumn(index)] as const),
-  ];
-  const sums = conditions.map(([, condition]) => sql`sum(weight) filter (where ${condition})`);
-
-  const { rows } = await sql<{ counts: string }>`
-    select json_array(${sql.join(sums)}) as counts from (${sql.join(groups, sql` union all `)})
+  const conditions = { total: sql`true`, ...ATTRIBUTE_CONDITIONS, ...keywordConditions };
+  const queries = taskSet.map(({ clauses, weight }) => {
+    const columns = Object.entries(conditions).map(
+      ([name, condition]) => sql`total(${weight}) filter (where ${condition}) as ${sql.id(name)}`,
+    );
+    return sql`select ${sql.join(columns)} ${clauses}`;
+  });
+  const { rows } = await sql<Record<string, number>>`
+    ${sql.join(queries, sql` union all `)}
   `.execute(database);
-  const counts = JSON.parse(rows[0]?.counts ?? "[]") as (number | null)[];
-  const entries = conditions.map(([name], index) => [name, counts[index] ?? 0] as const);
-  return { total: 0, ...Object.fromEntries(entries.filter(([, count]) => count > 0)) };
+
+  const counts: Record<string, number> = { total: 0 };
+  for (const [name, count] of rows.flatMap((row) => Object.entries(row))) {
+    if (count > 0) counts[name] = (counts[name] ?? 0) + count;
+  }
+  return counts;
 }
 
 /** Matches the sessions that count toward focus time, in `period` or at any time. */

@@ -1,11 +1,10 @@
 import { sql } from "kysely";
 import type { SummaryList } from "../../../lib/assistant/formatSummary";
-import type { QuestionScope } from "../../../lib/assistant/parseQuestion";
 import { toCalendarDate } from "../../../lib/dates/localTime";
 import { isRepeatKind } from "../../../lib/tasks/schedule";
 import type { TaskSummary } from "../../../types/tasks";
 import { toSqlList } from "../../database/statements";
-import { buildFilterSql, buildIsBlockedSql, buildSortOrderSql } from "../../tasks/taskSql";
+import { buildSortOrderSql } from "../../tasks/taskSql";
 import { listTaskSummaries } from "../../tasks/taskSummaries";
 import { buildIsCountedFocusSql, FOCUS_MINUTES_SQL } from "./counts";
 import { createNoteRedactor } from "./redactNotes";
@@ -83,37 +82,4 @@ export async function describeTasksInDetail(
     };
     return { taskId: task.id, fields: { ...describeTask(task), ...details } };
   });
-}
-
-/**
- * Finds the tasks that have a word of the question, or all the attributes that it names. A whole
- * keyword outranks a fragment, and a match in the title outranks one in the notes.
- */
-export async function findMatchingTasks(context: SummaryContext, scope: QuestionScope) {
-  const { accountId, time } = context;
-  const { keywords, fragments, category, priority, isAboutBlockedTasks } = scope;
-  const scores = [
-    ...keywords.map(
-      (searchText) => sql`case when ${buildFilterSql(accountId, { searchText }, time)}
-        then 3 + 3 * (instr(searchText, ${searchText}) between 1 and length(title)) else 0 end`,
-    ),
-    ...fragments.map((fragment) => sql`(instr(searchText, ${fragment}) > 0)`),
-  ];
-  if (category || priority || isAboutBlockedTasks) {
-    scores.push(sql`case when status = 'open'
-      and ${buildFilterSql(accountId, { category, priority }, time)}
-      and ${isAboutBlockedTasks ? buildIsBlockedSql(time) : sql`true`} then 2 else 0 end`);
-  }
-  if (scores.length === 0) return { taskIds: [], totalCount: 0 };
-
-  const { rows } = await sql<{ id: string; totalCount: number }>`
-    with matches as materialized (
-      select rowid as taskRowId, ${sql.join(scores, sql` + `)} as score from tasks
-      where accountId = ${accountId} and deletedAt is null and score > 0)
-    select tasks.id, (select count(*) from matches) as totalCount
-    from matches cross join tasks on tasks.rowid = taskRowId
-    order by score desc, status = 'done', completedAt desc, ${buildSortOrderSql(time)}
-    limit ${MAX_LIST_LENGTH}
-  `.execute(context.database);
-  return { taskIds: rows.map((row) => row.id), totalCount: rows[0]?.totalCount ?? 0 };
 }
