@@ -46,6 +46,10 @@ function parsePayload<Result>(
   }
 }
 
+function throwUnreachableError(url: string, cause: unknown): never {
+  throw new ModelError("unreachable", `The request to ${url} failed`, { cause });
+}
+
 function createModelClient(protocol: Protocol, fetch: FetchFunction): ModelClient {
   async function sendRequest({ apiKey }: ModelEndpoint, { url, body, signal }: HttpRequest) {
     const response = await fetch(url, {
@@ -59,9 +63,7 @@ function createModelClient(protocol: Protocol, fetch: FetchFunction): ModelClien
       // Following a redirect would hand the tasks and the key to another host.
       redirect: "manual",
       credentials: "omit",
-    }).catch((cause: unknown) => {
-      throw new ModelError("unreachable", `The request to ${url} failed`, { cause });
-    });
+    }).catch((cause: unknown) => throwUnreachableError(url, cause));
     if (!response.ok) {
       const errorText = await response.text().catch(() => "");
       assertNoProviderError(response.status, parseJson(errorText), apiKey);
@@ -70,10 +72,9 @@ function createModelClient(protocol: Protocol, fetch: FetchFunction): ModelClien
   }
 
   async function* readChunks(endpoint: ModelEndpoint, response: HttpResponse) {
-    // A server that does not stream events answers with one JSON value, or with a web page.
-    const isSingleValue =
-      protocol.streamFormat === "sse" &&
-      /json|html/.test(response.headers.get("content-type") ?? "");
+    const contentType = response.headers.get("content-type") ?? "";
+    // A server that does not stream events answers with one JSON value.
+    const isSingleValue = protocol.streamFormat === "sse" && contentType.includes("json");
     let hasChunks = false;
     try {
       const payloads =
@@ -92,6 +93,9 @@ function createModelClient(protocol: Protocol, fetch: FetchFunction): ModelClien
         hasChunks && cause instanceof ModelError && cause.kind === "wrongEndpoint";
       if (cause instanceof ModelError && !isTruncated) throw cause;
       throw new ModelError("cutOff", "Reading the response body failed", { cause });
+    }
+    if (!hasChunks && !/event-stream|ndjson/.test(contentType)) {
+      throw new ModelError("wrongEndpoint", `The response of type "${contentType}" has no chunk`);
     }
   }
 
@@ -117,7 +121,10 @@ function createModelClient(protocol: Protocol, fetch: FetchFunction): ModelClien
     async listModels(endpoint, signal) {
       const url = endpoint.baseUrl + protocol.modelListPath;
       const response = await sendRequest(endpoint, { url, signal });
-      return parsePayload(await response.text(), endpoint, protocol.parseModelList);
+      const text = await response
+        .text()
+        .catch((cause: unknown) => throwUnreachableError(url, cause));
+      return parsePayload(text, endpoint, protocol.parseModelList);
     },
   };
 }

@@ -15,10 +15,16 @@ const candidateSchema = z.object({
   finishReason: z.string().optional(),
 });
 
-const chunkSchema = z.object({
-  candidates: z.array(candidateSchema).default([]),
-  promptFeedback: z.object({ blockReason: z.string().optional() }).optional(),
-});
+/** Every field is optional, but a value that has none is another service's. */
+const chunkSchema = z
+  .object({
+    candidates: z.array(candidateSchema),
+    promptFeedback: z.object({ blockReason: z.string().optional() }),
+    usageMetadata: z.object({}),
+    modelVersion: z.string(),
+  })
+  .partial()
+  .refine((chunk) => Object.keys(chunk).length > 0);
 
 const modelListSchema = z.object({
   models: z.array(
@@ -47,7 +53,7 @@ export const geminiProtocol: Protocol = {
     const { candidates, promptFeedback } = chunkSchema.parse(value);
     if (promptFeedback?.blockReason) return { text: "", hasReasoning: false, outcome: "blocked" };
 
-    const { content, finishReason } = candidates[0] ?? {};
+    const { content, finishReason } = candidates?.[0] ?? {};
     const parts = content?.parts ?? [];
     return {
       text: parts.map((part) => (part.thought ? "" : (part.text ?? ""))).join(""),

@@ -1,4 +1,4 @@
-import type { ModelConnection, ModelPrompt } from "../../types/adapters/assistant";
+import type { ModelPrompt } from "../../types/adapters/assistant";
 
 /** What one JSON value of a response stream says. */
 export interface ReplyChunk {
@@ -14,7 +14,7 @@ export interface Protocol {
   modelListPath: string;
   getChatPath(model: string): string;
   buildKeyHeaders(apiKey: string): Record<string, string>;
-  buildChatBody(model: ModelConnection["model"], prompt: ModelPrompt): object;
+  buildChatBody(model: string, prompt: ModelPrompt): object;
   parseChunk(value: unknown): ReplyChunk;
   parseModelList(value: unknown): string[];
 }

@@ -93,19 +93,25 @@ describe.each(Object.entries(PROVIDER_FORMATS))("%s", (providerType, format) => 
     expect(await requestReply()).toMatchObject({ replyText: "Done" });
   });
 
-  test("stopping keeps the partial reply and closes the connection", async () => {
+  async function stopAfterFirstChunk() {
     const { requestReply, requests } = await serveResponse((response) =>
       response.write(formatText("Half")),
     );
     const controller = new AbortController();
+    const options = { signal: controller.signal, onProgress: () => controller.abort() };
+    return { reply: await requestReply(options), requests };
+  }
 
-    const reply = await requestReply({
-      signal: controller.signal,
-      onProgress: () => controller.abort(),
-    });
+  test("stopping keeps the partial reply", async () => {
+    const { reply } = await stopAfterFirstChunk();
 
     expect(reply).toEqual({ replyText: "Half", isStopped: true });
-    await requests[0].closePromise;
+  });
+
+  test("stopping closes the connection", async () => {
+    const { requests } = await stopAfterFirstChunk();
+
+    await expect(requests[0].closePromise).resolves.toEqual([]);
   });
 
   test("times out when the server sends no headers", async () => {
@@ -137,15 +143,19 @@ describe.each(Object.entries(PROVIDER_FORMATS))("%s", (providerType, format) => 
     expect(onOutput.mock.calls).toEqual([[""]]);
   });
 
-  test.each(format.errors)(
-    "reports %s for HTTP %i and does not retry",
-    async (kind, status, body) => {
-      const { requestReply, requests } = await serveResponse(respondWithJson(status, body));
+  test.each(format.errors)("reports %s for HTTP %i", async (kind, status, body) => {
+    const { requestReply } = await serveResponse(respondWithJson(status, body));
 
-      await expect(requestReply()).rejects.toMatchObject({ kind });
-      expect(requests).toHaveLength(1);
-    },
-  );
+    await expect(requestReply()).rejects.toMatchObject({ kind });
+  });
+
+  test.each([401, 429, 503])("does not retry after HTTP %i", async (status) => {
+    const { requestReply, requests } = await serveResponse(respondWithJson(status, {}));
+
+    await expect(requestReply()).rejects.toThrow();
+
+    expect(requests).toHaveLength(1);
+  });
 
   test.each([
     ["serverError", "an error inside the stream", formatText("Half") + format.streamError],
@@ -183,6 +193,27 @@ describe.each(Object.entries(PROVIDER_FORMATS))("%s", (providerType, format) => 
     );
 
     await expect(requestReply()).rejects.toMatchObject({ kind: "wrongEndpoint" });
+  });
+
+  test.each([
+    ["text/plain", "OK"],
+    ["application/json", '{"status":"ok"}'],
+  ])("reports another service's %s response as the wrong endpoint", async (type, bodyText) => {
+    const { requestReply } = await serveResponse((response) =>
+      response.writeHead(200, { "Content-Type": type }).end(bodyText),
+    );
+
+    await expect(requestReply()).rejects.toMatchObject({ kind: "wrongEndpoint" });
+  });
+
+  test("reports a model list whose connection drops as unreachable", async () => {
+    const { client, connection } = await serveResponse((response) =>
+      response.write("{", () => response.socket.end()),
+    );
+
+    await expect(client.listModels(connection, new AbortController().signal)).rejects.toMatchObject(
+      { kind: "unreachable" },
+    );
   });
 
   test("does not follow a redirect", async () => {
