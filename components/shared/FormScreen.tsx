@@ -1,3 +1,4 @@
+import { Stack } from "expo-router";
 import type { ReactNode } from "react";
 import { goBack } from "../../hooks/navigation";
 import { Button, type ButtonProps } from "../ui/Button";
@@ -5,6 +6,7 @@ import { FieldError } from "../ui/FieldError";
 import { Screen, ScreenScrollView } from "../ui/Screen";
 import { ScreenHeader } from "../ui/ScreenHeader";
 import { Text } from "../ui/Text";
+import { useBackButton } from "../ui/useBackButton";
 
 interface FormScreenProps {
   /** The heading, and the label of the submit button. */
@@ -15,7 +17,10 @@ interface FormScreenProps {
   children: ReactNode;
 }
 
-/** A screen for the fields of one `useServiceForm`. */
+/**
+ * A screen for the fields of one `useServiceForm`. It cannot be left while it submits, because the
+ * write would still commit and its result, such as a recovery code, would never be shown.
+ */
 export function FormScreen({
   title,
   introduction,
@@ -23,9 +28,15 @@ export function FormScreen({
   submitVariant,
   children,
 }: FormScreenProps) {
+  function closeScreen() {
+    if (!form.isSubmitting) goBack();
+  }
+  useBackButton(closeScreen);
+
   return (
     <Screen>
-      <ScreenHeader title={title} onBack={goBack} />
+      <Stack.Screen options={{ gestureEnabled: !form.isSubmitting }} />
+      <ScreenHeader title={title} onBack={closeScreen} />
       <ScreenScrollView>
         <Text color="secondary">{introduction}</Text>
         {children}

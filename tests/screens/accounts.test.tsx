@@ -11,23 +11,63 @@ import {
 import { addTask, createTestAccount, createTestDevice, TEST_PASSWORD } from "../support/services";
 
 const RECOVERY_CODE_PATTERN = /^(\w{4}-){4}\w{4}$/;
+const HASH_DURATION_MS = 2000;
 
 async function typeNewPassword(label, password) {
   await typeText(label, password);
   await typeText("Confirm password", password);
 }
 
-test("creating an account shows its recovery code and then the empty task list", async () => {
-  await renderApp(await createTestDevice({ isFileBacked: true }));
-
+async function submitNewAccount() {
   await pressButton("Create account");
   await typeText("Username", "Mei");
   await typeNewPassword("Password", TEST_PASSWORD);
   await pressButton("Create account");
+}
+
+/** Makes each password hash take `HASH_DURATION_MS`, as on a slow phone. */
+function delayHashing({ deviceContext }) {
+  const { crypto } = deviceContext.adapters;
+  deviceContext.adapters.crypto = {
+    ...crypto,
+    async deriveKey(...parameters) {
+      await new Promise((resolve) => setTimeout(resolve, HASH_DURATION_MS));
+      return crypto.deriveKey(...parameters);
+    },
+  };
+}
+
+test("creating an account shows its recovery code and then the empty task list", async () => {
+  await renderApp(await createTestDevice({ isFileBacked: true }));
+
+  await submitNewAccount();
   await screen.findByText(RECOVERY_CODE_PATTERN);
   await pressButton("I’ve saved it");
 
   expect(await screen.findByText("No tasks yet")).toBeOnTheScreen();
+});
+
+test("Back while an account is being created does not skip its recovery code", async () => {
+  const device = await createTestDevice({ isFileBacked: true });
+  delayHashing(device);
+  await renderApp(device);
+  await submitNewAccount();
+
+  await pressButton("Back");
+
+  expect(await screen.findByText(RECOVERY_CODE_PATTERN)).toBeOnTheScreen();
+});
+
+test("Back while the recovery code is being replaced does not skip the new one", async () => {
+  const device = await createSignedInDevice();
+  delayHashing(device);
+  await renderApp(device, "/settings/recovery-code");
+  await typeText("Password", TEST_PASSWORD);
+  await pressButton("Replace recovery code");
+
+  await pressButton("Back");
+
+  expect(await screen.findByText(RECOVERY_CODE_PATTERN)).toBeOnTheScreen();
 });
 
 test("a wrong password gets a message", async () => {
