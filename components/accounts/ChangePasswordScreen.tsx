@@ -34,6 +34,8 @@ export function ChangePasswordScreen() {
         name="currentPassword"
         label={t("accounts.currentPassword")}
         autoFocus
+        enterKeyHint="next"
+        submitBehavior="submit"
         onSubmitEditing={() => form.focusField("password")}
       />
       <NewPasswordFields label={t("accounts.newPassword")} form={form} />

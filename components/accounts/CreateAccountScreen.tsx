@@ -16,11 +16,13 @@ export function CreateAccountScreen() {
   const { t } = useTranslation();
   const { deviceContext, setAccount } = useSession();
   const { showToast } = useFeedback();
-  const [created, setCreated] = useState<{ accountId: string; recoveryCode: string } | null>(null);
+  const [newAccount, setNewAccount] = useState<{ accountId: string; recoveryCode: string } | null>(
+    null,
+  );
   const form = useServiceForm(
     createAccountSchema,
     { username: "", password: "", passwordConfirmation: "" },
-    async (input) => setCreated(await createAccount(deviceContext, input)),
+    async (input) => setNewAccount(await createAccount(deviceContext, input)),
   );
 
   function openAccount(accountId: string) {
@@ -29,11 +31,11 @@ export function CreateAccountScreen() {
     );
   }
 
-  if (created) {
+  if (newAccount) {
     return (
       <RecoveryCodeView
-        recoveryCode={created.recoveryCode}
-        onConfirm={() => openAccount(created.accountId)}
+        recoveryCode={newAccount.recoveryCode}
+        onConfirm={() => openAccount(newAccount.accountId)}
       />
     );
   }

@@ -19,7 +19,7 @@ export function DeleteAccountScreen() {
   const { requestConfirmation } = useFeedback();
 
   async function confirmDeletion({ currentPassword }: { currentPassword: string }) {
-    // A wrong password is reported before the question, not after it.
+    // A wrong password is reported before the confirmation, not after it.
     await verifyPassword(serviceContext, currentPassword);
     const isConfirmed = await requestConfirmation({
       title: t("accounts.deletion.confirmTitle", { username: account.username }),

@@ -5,6 +5,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { SPACING } from "../../constants/design/tokens";
 import { useCopyText } from "../../hooks/useCopyText";
+import { MONOSPACE_FONT_FAMILY } from "../shared/MarkdownInlines";
 import { Button } from "../ui/Button";
 import { Card } from "../ui/Card";
 import { StateMessage } from "../ui/StateMessage";
@@ -52,5 +53,10 @@ export function RecoveryCodeView({ recoveryCode, onConfirm }: RecoveryCodeViewPr
 }
 
 const styles = StyleSheet.create({
-  code: { paddingVertical: SPACING.xs, fontSize: 17, textAlign: "center" },
+  code: {
+    paddingVertical: SPACING.xs,
+    fontFamily: MONOSPACE_FONT_FAMILY,
+    fontSize: 16,
+    textAlign: "center",
+  },
 });

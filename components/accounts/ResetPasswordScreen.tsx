@@ -34,8 +34,11 @@ export function ResetPasswordScreen() {
         name="recoveryCode"
         label={t("accounts.recoveryCode")}
         placeholder="XXXX-XXXX-XXXX-XXXX-XXXX"
+        hint={t("accounts.recoveryCodeHint")}
         autoFocus
         autoCapitalize="characters"
+        enterKeyHint="next"
+        submitBehavior="submit"
         onSubmitEditing={() => form.focusField("password")}
       />
       <NewPasswordFields label={t("accounts.newPassword")} form={form} />

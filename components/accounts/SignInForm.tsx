@@ -32,7 +32,6 @@ export function SignInForm({ account }: { account: Account }) {
         label={t("accounts.password")}
         isLabelHidden
         autoFocus
-        autoComplete="current-password"
         enterKeyHint="done"
         onSubmitEditing={submitForm}
       />

@@ -40,6 +40,7 @@ export function PasswordField<Values extends FieldValues>(props: FormFieldProps<
   const [isVisible, setIsVisible] = useState(false);
   return (
     <FormField
+      autoComplete="current-password"
       {...props}
       secureTextEntry={!isVisible}
       trailing={

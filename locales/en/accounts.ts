@@ -7,7 +7,7 @@ export const accounts = {
     planTitle: "Know what’s next",
     plan: "Tasks sort themselves by date, priority and what they wait for.",
     linkTitle: "Link your work",
-    link: "Finish one task and hear which one is ready to start.",
+    link: "Finish one task and see right away which one is ready to start.",
     offlineTitle: "Works offline",
     offline: "Your account lives on this phone. No email and no server.",
   },
@@ -34,6 +34,7 @@ export const accounts = {
   changePasswordIntro: "Your recovery code keeps working after the change.",
   passwordChanged: "Password changed",
   recoveryCode: "Recovery code",
+  recoveryCodeHint: "Lost it too? Create a new account and restore a backup into it.",
   replaceRecoveryCode: "Replace recovery code",
   replaceRecoveryCodeIntro: "You’ll get a new code, and the old one will stop working.",
   saveCode: {
@@ -45,7 +46,7 @@ export const accounts = {
   deletion: {
     title: "Delete account",
     introduction:
-      "This erases the account’s tasks, attachments, history and API key from this phone. Other accounts, and backups that you saved, stay.",
+      "This erases the account’s tasks, attachments, history and API key from this phone. Other accounts and your saved backups aren’t affected.",
     confirmTitle: "Delete “{{username}}”?",
     confirmMessage: "Everything in this account will be erased. This can’t be undone.",
     confirm: "Delete forever",

@@ -35,6 +35,7 @@ export const accounts: Translation<Messages["accounts"]> = {
   changePasswordIntro: "修改密码后，恢复码仍然有效。",
   passwordChanged: "密码已修改",
   recoveryCode: "恢复码",
+  recoveryCodeHint: "恢复码也丢了？可以新建账户，再从备份恢复。",
   replaceRecoveryCode: "更换恢复码",
   replaceRecoveryCodeIntro: "你将获得新的恢复码，旧恢复码随即失效。",
   saveCode: {
@@ -45,9 +46,9 @@ export const accounts: Translation<Messages["accounts"]> = {
   deletion: {
     title: "删除账户",
     introduction:
-      "该账户的任务、附件、历史记录和 API 密钥都会从这部手机上清除。其他账户和你已保存的备份不受影响。",
+      "该账户的任务、附件、历史记录和 API 密钥都会从本机清除。其他账户和已保存的备份不受影响。",
     confirmTitle: "删除“{{username}}”？",
-    confirmMessage: "该账户的全部内容都会被清除，且无法撤销。",
+    confirmMessage: "账户内容将全部清除，且无法撤销。",
     confirm: "永久删除",
   },
   errors: {

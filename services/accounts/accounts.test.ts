@@ -95,7 +95,7 @@ describe("verifyPassword", () => {
     await expect(verifyPassword(context, TEST_PASSWORD)).rejects.toThrow("allowed in 60 s");
   });
 
-  test("forgets the failures after a success", async () => {
+  test("resets the failure count after a success", async () => {
     const { context } = await createTestAccount();
     await enterWrongPassword(context, 4);
     await verifyPassword(context, TEST_PASSWORD);

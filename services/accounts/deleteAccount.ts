@@ -35,10 +35,8 @@ async function eraseAccountData(context: ServiceContext): Promise<void> {
 /** Erases what deleted accounts left outside their rows. A deletion stays pending until it ends. */
 export async function finishAccountDeletions(deviceContext: DeviceContext): Promise<void> {
   const { database } = deviceContext;
-  for (const { id } of await database
-    .selectFrom("pendingAccountDeletions")
-    .select("id")
-    .execute()) {
+  const deletions = await database.selectFrom("pendingAccountDeletions").select("id").execute();
+  for (const { id } of deletions) {
     await eraseAccountData({ ...deviceContext, accountId: id });
     await database.deleteFrom("pendingAccountDeletions").where("id", "=", id).execute();
   }

@@ -22,7 +22,7 @@ test("a wrong password gets a message", async () => {
   expect(await screen.findByRole("alert")).toHaveTextContent("Wrong password");
 });
 
-test("cancelling the question keeps the account", async () => {
+test("cancelling the confirmation keeps the account", async () => {
   const device = await createSignedInDevice();
   await submitPassword(device, TEST_PASSWORD);
 
