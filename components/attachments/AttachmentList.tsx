@@ -53,6 +53,8 @@ const useStyles = createStyleHook((colors) => ({
   file: {
     minHeight: MIN_TOUCH_SIZE,
     paddingHorizontal: SPACING.md,
+    borderWidth: 1,
+    borderColor: colors.border,
     borderRadius: RADIUS.control,
     backgroundColor: colors.muted,
   },

@@ -107,6 +107,6 @@ export function BulkActionBar({ selection }: { selection: TaskSelection }) {
 }
 
 const styles = StyleSheet.create({
-  bar: { flexDirection: "row", flexWrap: "wrap" },
+  bar: { flexDirection: "row", flexWrap: "wrap", paddingHorizontal: SPACING.sm },
   action: { flexGrow: 1, minWidth: MIN_TOUCH_SIZE, minHeight: 58, gap: SPACING.xs },
 });

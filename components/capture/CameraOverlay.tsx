@@ -78,6 +78,7 @@ export function CameraOverlay(props: Omit<ScanReviewProps, "scan">) {
   const { t } = useTranslation();
   const scan = useTextScan();
   const { discardLines } = scan.review;
+  const isReviewing = scan.status === "reviewing";
   const requestClose = () => void discardLines(props.onClose);
 
   return (
@@ -86,10 +87,10 @@ export function CameraOverlay(props: Omit<ScanReviewProps, "scan">) {
         <Screen>
           <ScreenHeader
             title={t("capture.camera.title")}
-            subtitle={t("capture.camera.privacy")}
+            subtitle={isReviewing ? undefined : t("capture.camera.privacy")}
             onClose={requestClose}
           >
-            {scan.status === "reviewing" && (
+            {isReviewing && (
               <TextButton
                 label={t("capture.camera.retake")}
                 onPress={() => discardLines(scan.restartCamera)}

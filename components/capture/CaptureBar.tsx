@@ -145,7 +145,7 @@ const useStyles = createStyleHook((colors) => ({
   hidden: { display: "none" },
   bar: { paddingHorizontal: SCREEN_MARGIN, paddingTop: SPACING.sm, paddingBottom: 10 },
   field: { flex: 1, flexDirection: "row", alignItems: "center" },
-  expandedField: { paddingLeft: SCREEN_MARGIN, paddingRight: SPACING.md },
+  expandedField: { paddingTop: SPACING.xs, paddingLeft: SCREEN_MARGIN, paddingRight: SPACING.md },
   framedField: {
     paddingLeft: SPACING.md,
     borderWidth: 1,

@@ -13,19 +13,19 @@ import { LineRow } from "./LineRow";
 export function LineList({ review }: { review: LineReview }) {
   const { t } = useTranslation();
   const { rowLimit, loadNextPage } = useRowLimit();
-  const { lines, chosenTexts, updateLine, setAllChosen } = review;
-  const isEveryLineChosen = lines.every((line) => line.isChosen);
+  const { lines, selectedTexts, updateLine, setAllSelected } = review;
+  const isEveryLineSelected = lines.every((line) => line.isSelected);
 
   return (
     <View>
-      {chosenTexts.length > MAX_CAPTURE_LINE_COUNT && (
+      {selectedTexts.length > MAX_CAPTURE_LINE_COUNT && (
         <Banner tone="urgent" icon={CircleAlert} message={t("capture.lines.tooMany")} />
       )}
       <SectionTitle
         title={t("capture.lines.title", { count: lines.length })}
         action={{
-          label: t(isEveryLineChosen ? "bulk.deselectAll" : "bulk.selectAll"),
-          onPress: () => setAllChosen(!isEveryLineChosen),
+          label: t(isEveryLineSelected ? "bulk.deselectAll" : "bulk.selectAll"),
+          onPress: () => setAllSelected(!isEveryLineSelected),
         }}
       />
       <Card isPadded={false}>

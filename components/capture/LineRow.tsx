@@ -67,8 +67,8 @@ export const LineRow = memo(function LineRow({ index, line, onChange }: LineRowP
       <Checkbox
         shape="square"
         label={t("capture.lines.keepLine", { number })}
-        isChecked={line.isChosen}
-        onToggle={() => onChange(index, { isChosen: !line.isChosen })}
+        isChecked={line.isSelected}
+        onToggle={() => onChange(index, { isSelected: !line.isSelected })}
       />
       <View style={layout.fill}>
         <Input

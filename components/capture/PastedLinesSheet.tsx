@@ -31,7 +31,7 @@ export function PastedLinesSheet({
       onClose={() => void review.discardLines(onClose)}
       footer={
         <LineButtons
-          result={{ lines: review.chosenTexts }}
+          result={{ lines: review.selectedTexts }}
           onSuccess={finishReview}
           {...handlers}
         />

@@ -23,7 +23,7 @@ export function ScanReview({ scan, onClose, ...handlers }: ScanReviewProps) {
   const { bottom } = useSafeAreaInsets();
   const [shouldAttachPhoto, setShouldAttachPhoto] = useState(false);
   const result = {
-    lines: scan.review.chosenTexts,
+    lines: scan.review.selectedTexts,
     photo: shouldAttachPhoto ? scan.photo : undefined,
   };
 
@@ -31,7 +31,6 @@ export function ScanReview({ scan, onClose, ...handlers }: ScanReviewProps) {
     <>
       <ScreenScrollView>
         <Banner icon={ScanText} message={t("capture.lines.hint")} />
-
         <ListCard>
           <SwitchRow
             icon={Paperclip}

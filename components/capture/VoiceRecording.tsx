@@ -50,8 +50,9 @@ export function RecordingControl({ dictation }: { dictation: Dictation }) {
   const styles = useStyles();
   const { status, text, isRecording } = dictation;
   const endedKey = text ? "ended" : "noSpeech";
-  const isOwnMessage = status === "starting" || status === "listening" || status === "interrupted";
-  const statusMessage = t(`capture.voice.${isOwnMessage ? status : endedKey}`);
+  const hasStatusMessage =
+    status === "starting" || status === "listening" || status === "interrupted";
+  const statusMessage = t(`capture.voice.${hasStatusMessage ? status : endedKey}`);
   // An announcement during the recording would be transcribed.
   useAnnouncement(isRecording ? undefined : statusMessage);
 

@@ -34,28 +34,37 @@ export function VoiceSheet(props: VoiceSheetProps) {
   );
 }
 
-function VoiceProblem({ dictation }: { dictation: Dictation }) {
+function VoiceProblemMessage({ status }: { status: "denied" | "unavailable" }) {
+  const { t } = useTranslation();
+  const message =
+    status === "denied"
+      ? t("capture.voice.denied.message")
+      : t(`capture.voice.unavailable.${Platform.OS === "ios" ? "ios" : "android"}`);
+  return (
+    <StateMessage icon={MicOff} title={t(`capture.voice.${status}.title`)} message={message} />
+  );
+}
+
+function VoiceProblemButtons({ dictation }: { dictation: Dictation }) {
   const { t } = useTranslation();
   const { system } = usePlatform().adapters;
-  const retryProps = { label: t("common.retry"), onPress: () => dictation.startRecording() };
-
-  return dictation.status === "denied" ? (
-    <StateMessage
-      icon={MicOff}
-      title={t("capture.voice.denied.title")}
-      message={t("capture.voice.denied.message")}
-    >
-      <Button label={t("common.openSettings")} onPress={() => system.openSettings()} />
-      <Button variant="plain" {...retryProps} />
-    </StateMessage>
-  ) : (
-    <StateMessage
-      icon={MicOff}
-      title={t("capture.voice.unavailable.title")}
-      message={t(`capture.voice.unavailable.${Platform.OS === "ios" ? "ios" : "android"}`)}
-    >
-      <Button {...retryProps} />
-    </StateMessage>
+  const isDenied = dictation.status === "denied";
+  return (
+    <>
+      <Button
+        variant={isDenied ? "secondary" : "primary"}
+        label={t("common.retry")}
+        onPress={() => dictation.startRecording()}
+        style={layout.grow}
+      />
+      {isDenied && (
+        <Button
+          label={t("common.openSettings")}
+          onPress={() => system.openSettings()}
+          style={layout.grow}
+        />
+      )}
+    </>
   );
 }
 
@@ -69,6 +78,7 @@ function DictationSheet({
   const dictation = useDictation(initialLanguage);
   const { status, text } = dictation;
   const hasProblem = status === "denied" || status === "unavailable";
+  const isTranscriptShown = text !== "" || !hasProblem;
 
   function changeLanguage(language: Language) {
     dictation.startRecording(language);
@@ -103,7 +113,8 @@ function DictationSheet({
             onPress={onClose}
             style={layout.grow}
           />
-          {(text !== "" || !hasProblem) && (
+          {hasProblem && <VoiceProblemButtons dictation={dictation} />}
+          {isTranscriptShown && (
             <Button
               label={t("capture.voice.confirm")}
               isDisabled={!text}
@@ -114,9 +125,9 @@ function DictationSheet({
         </>
       }
     >
-      {(text !== "" || !hasProblem) && <Transcript dictation={dictation} />}
+      {isTranscriptShown && <Transcript dictation={dictation} />}
       {hasProblem ? (
-        <VoiceProblem dictation={dictation} />
+        <VoiceProblemMessage status={status} />
       ) : (
         <RecordingControl dictation={dictation} />
       )}

@@ -8,7 +8,7 @@ import { NoteContent } from "./NoteContent";
 
 /** A longer body is rendered in the pauses between keystrokes, so that it never delays one. */
 const MAX_IMMEDIATE_BODY_LENGTH = 2000;
-const TYPING_PAUSE_MS = 300;
+const DEBOUNCE_DELAY_MS = 300;
 
 function usePreviewValues() {
   const { getValues, subscribe } = useFormContext<TaskInput>();
@@ -20,7 +20,8 @@ function usePreviewValues() {
       formState: { values: true },
       callback: () => {
         clearTimeout(timeoutId);
-        const delayMs = getValues("body").length > MAX_IMMEDIATE_BODY_LENGTH ? TYPING_PAUSE_MS : 0;
+        const delayMs =
+          getValues("body").length > MAX_IMMEDIATE_BODY_LENGTH ? DEBOUNCE_DELAY_MS : 0;
         timeoutId = setTimeout(() => setValues({ ...getValues() }), delayMs);
       },
     });

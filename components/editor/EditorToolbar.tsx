@@ -9,7 +9,7 @@ import Paperclip from "lucide-react-native/icons/paperclip";
 import Slash from "lucide-react-native/icons/slash";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { ScrollView, View } from "react-native";
+import { ScrollView, useWindowDimensions, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { SPACING } from "../../constants/design/tokens";
 import { createStyleHook } from "../../contexts/ThemeContext";
@@ -23,6 +23,8 @@ import { MenuSheet } from "../ui/MenuSheet";
 import { NoteSuggestions } from "./NoteSuggestions";
 
 const TRIGGER_ICONS = { taskLink: Brackets, tag: Hash, date: AtSign, format: Slash };
+/** The window width from which every button fits. */
+const FULL_TOOLBAR_WIDTH = 360;
 
 function AttachButton({ onPick }: { onPick: BodyEditor["attachFile"] }) {
   const { t } = useTranslation();
@@ -84,6 +86,7 @@ export function EditorToolbar({
   const { t } = useTranslation();
   const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
+  const isOverflowing = useWindowDimensions().width < FULL_TOOLBAR_WIDTH;
   const { noteInput } = bodyEditor;
 
   return (
@@ -96,7 +99,7 @@ export function EditorToolbar({
           horizontal
           keyboardShouldPersistTaps="always"
           showsHorizontalScrollIndicator={false}
-          contentContainerStyle={styles.buttons}
+          contentContainerStyle={[styles.buttons, isOverflowing && styles.overflowingButtons]}
         >
           {TRIGGER_KINDS.map((kind) => (
             <IconButton
@@ -130,4 +133,6 @@ const useStyles = createStyleHook((colors) => ({
     paddingHorizontal: SPACING.xs,
     paddingVertical: 2,
   },
+  // At 320 points the window edge then cuts an icon, which shows that the bar scrolls.
+  overflowingButtons: { gap: 5 },
 }));

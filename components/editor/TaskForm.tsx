@@ -118,6 +118,7 @@ const TaskFormContent = memo(function TaskFormContent({
           <FormError />
           <TitleField
             key={bodyEditor.titleRevision}
+            // The field mounts again after full screen, and must not take the focus then.
             autoFocus={!taskId && mode === INITIAL_MODE}
             onFocus={noteInput.closeTrigger}
             onSubmitEditing={noteInput.focusInput}

@@ -11,8 +11,14 @@ import { layout } from "../ui/layout";
 import { SearchField } from "../ui/SearchField";
 import { Sheet } from "../ui/Sheet";
 import { SheetMessage } from "../ui/SheetMessage";
-import { QueryContent } from "./QueryContent";
 import { CompactTaskRow } from "./CompactTaskRow";
+import { QueryContent } from "./QueryContent";
+import { CATEGORY_ICONS } from "./taskBadges";
+
+/** Beside a checkbox, the circle of a ready task would look like a second control. */
+function getIconOverride({ isDone, isBlocked, category }: TaskSummary) {
+  return isDone || isBlocked ? {} : { icon: CATEGORY_ICONS[category], iconColor: category };
+}
 
 interface TaskPickerSheetProps {
   title: string;
@@ -51,6 +57,7 @@ export function TaskPickerSheet(props: TaskPickerSheetProps) {
           <CompactTaskRow
             key={task.id}
             task={task}
+            {...getIconOverride(task)}
             searchText={searchText}
             subtitle={`${describeSchedule(task, t, dates)} · ${t(`tasks.categories.${task.category}`)}`}
             role="checkbox"

@@ -44,8 +44,8 @@ export function useBulkActions({ selectedIds, clearSelection }: TaskSelection) {
     });
   }
 
-  async function confirmOverride(chosenIds: string[]) {
-    const count = await countBlockedTasks(serviceContext, chosenIds);
+  async function confirmOverride(targetIds: string[]) {
+    const count = await countBlockedTasks(serviceContext, targetIds);
     if (count === 0) return true;
     return requestConfirmation({
       title: t("bulk.blocked.title", { count }),
@@ -55,12 +55,12 @@ export function useBulkActions({ selectedIds, clearSelection }: TaskSelection) {
   }
 
   async function confirmAndCompleteTasks() {
-    const chosenIds = await chooseTasksToComplete();
-    if (!chosenIds || !(await confirmOverride(chosenIds))) return;
-    if (chosenIds.length === 0) return showToast({ message: t("bulk.toasts.alreadyDone") });
+    const targetIds = await chooseTasksToComplete();
+    if (!targetIds || !(await confirmOverride(targetIds))) return;
+    if (targetIds.length === 0) return showToast({ message: t("bulk.toasts.alreadyDone") });
 
-    await runAction((context) => completeTasks(context, chosenIds), {
-      successMessage: t("bulk.toasts.completed", { count: chosenIds.length }),
+    await runAction((context) => completeTasks(context, targetIds), {
+      successMessage: t("bulk.toasts.completed", { count: targetIds.length }),
       onSuccess(result) {
         clearSelection();
         void announceReadyTasks(result);

@@ -60,7 +60,7 @@ export function useCaptureEntry(
   }
 
   /** Passes the line's fields to `consumeFields`, and clears the draft unless that throws. */
-  async function takeFields<Result>(consumeFields: (fields: Partial<TaskInput>) => Result) {
+  async function submitFields<Result>(consumeFields: (fields: Partial<TaskInput>) => Result) {
     if (isResolvingRef.current) return undefined;
     isResolvingRef.current = true;
     try {
@@ -79,7 +79,7 @@ export function useCaptureEntry(
 
   /** The field is cleared before the write, so that the next task can be typed during it. */
   async function saveTask() {
-    const input = await takeFields((fields) =>
+    const input = await submitFields((fields) =>
       resolveTaskInput({ ...DEFAULT_TASK_INPUT, ...fields }, dates.today),
     );
     if (!input) return;
@@ -100,7 +100,7 @@ export function useCaptureEntry(
     inputMount,
     clearDraft,
     saveTask,
-    openEditor: () => takeFields(openFilledEditor),
+    openEditor: () => submitFields(openFilledEditor),
     setText: (text: string) => updateDraft(text === "" ? { text, dismissedPhrases: [] } : { text }),
     appendText: (text: string) =>
       replaceDraft({ ...draft, text: joinTranscripts(draft.text, text) }),

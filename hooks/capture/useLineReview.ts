@@ -4,11 +4,11 @@ import { useConfirmDiscard } from "../editor/useConfirmDiscard";
 export interface ReviewedLine {
   initialText: string;
   text: string;
-  isChosen: boolean;
+  isSelected: boolean;
 }
 
 function createLines(texts: readonly string[]): ReviewedLine[] {
-  return texts.map((text) => ({ initialText: text, text, isChosen: true }));
+  return texts.map((text) => ({ initialText: text, text, isSelected: true }));
 }
 
 /** Lines of text that the user chooses from and corrects. */
@@ -31,14 +31,15 @@ export function useLineReview(initialTexts: readonly string[] = []) {
 
   return {
     lines,
-    chosenTexts: lines
-      .filter((line) => line.isChosen)
+    selectedTexts: lines
+      .filter((line) => line.isSelected)
       .map((line) => line.text.trim())
       .filter(Boolean),
     discardLines,
     updateLine,
     resetLines: (texts: readonly string[]) => setLines(createLines(texts)),
-    setAllChosen: (isChosen: boolean) => setLines(lines.map((line) => ({ ...line, isChosen }))),
+    setAllSelected: (isSelected: boolean) =>
+      setLines(lines.map((line) => ({ ...line, isSelected }))),
   };
 }
 

@@ -10,7 +10,7 @@ export const bulk = {
   date: "Date",
   nextWeek: "Next week",
   tag: {
-    action: "Add tag",
+    action: "Tag",
     title: "Add a tag",
   },
   blocked: {

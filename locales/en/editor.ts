@@ -6,7 +6,7 @@ export const editor = {
   bodyPlaceholder: "Add notes. Type [[ to link a task, # for a tag, @ for a date, / to format.",
   created: "Task added",
   saved: "Changes saved",
-  draftRestored: "Your unsaved draft is back",
+  draftRestored: "Unsaved draft restored",
   links: {
     predecessorIds: "Waits for",
     successorIds: "Unblocks",

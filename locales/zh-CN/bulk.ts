@@ -11,7 +11,7 @@ export const bulk: Translation<Messages["bulk"]> = {
   date: "日期",
   nextWeek: "下周",
   tag: {
-    action: "加标签",
+    action: "标签",
     title: "添加标签",
   },
   blocked: {

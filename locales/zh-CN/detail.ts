@@ -32,7 +32,7 @@ export const detail: Translation<Messages["detail"]> = {
   relationRemoved: "关联已移除",
   detach: "从父任务中移出",
   unboundLink: {
-    title: "新建这个任务？",
+    title: "新建这项任务？",
     message: "还没有名为“{{title}}”的其他任务。",
     confirm: "新建任务",
   },

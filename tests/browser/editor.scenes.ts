@@ -71,6 +71,11 @@ test("task detail", async ({ page, t, localize, openApp, captureState }) => {
   await captureState("detail-activity");
 });
 
+test("missing task", async ({ openApp, captureState }) => {
+  await openApp("/task/missing");
+  await captureState("detail-not-found");
+});
+
 test("notes and attachments", async ({ page, t, localize, openApp, captureState }) => {
   const body = localize(
     "## Run-through\nKeep it under **20 minutes**. #work/talks\n- [x] Time each section\n- [ ] Test the `HDMI` cable\n\n> Slow down at the charts.\n\nUse the numbers from ",

@@ -51,7 +51,7 @@ test("tags every selected task", async () => {
   await openTwoTasks();
   await selectTasks("Task A", "Task B");
 
-  await pressButton("Add tag");
+  fireEvent.press(screen.getByLabelText("Tag"));
   await typeText("Search or create a tag", "#home");
   await pressButton("New tag “home”");
 

@@ -11,7 +11,7 @@ function listPhotos({ fileSystem }) {
   return fileSystem.listEntryNames(`${fileSystem.cacheDirectoryUri}/Camera`);
 }
 
-test("creates a task for each chosen line, as corrected", async () => {
+test("creates a task for each selected line, as corrected", async () => {
   const { context, standIns } = await openTasks();
   standIns.textRecognition.lines = ["Shopping", "Buy rnilk", "明天取蛋糕"];
   await takePhoto();
