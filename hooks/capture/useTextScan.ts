@@ -2,6 +2,7 @@ import { useEffect, useRef, useState } from "react";
 import { usePlatform } from "../../contexts/PlatformContext";
 import { splitCaptureLines } from "../../lib/capture/captureFields";
 import type { PickedFile } from "../../types/adapters/files";
+import { useCaptureParser } from "./useCaptureParser";
 import { useLineReview } from "./useLineReview";
 
 export type ScanProblem = "denied" | "unavailable" | "noText" | "failed";
@@ -13,6 +14,8 @@ export function useTextScan() {
   const [status, setStatus] = useState<ScanStatus>("requestingPermission");
   const [photo, setPhoto] = useState<PickedFile>();
   const review = useLineReview();
+  // Preloads the parser. Badges that appeared after the lines would move them under a tap.
+  useCaptureParser();
   const photoPromisesRef = useRef<Promise<PickedFile | null>[]>([]);
 
   useEffect(() => {
