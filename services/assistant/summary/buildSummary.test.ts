@@ -128,6 +128,14 @@ test("counts each keyword apart, in titles, notes and tags", async () => {
   ]);
 });
 
+test("names the words that it counted, so that no other word is read as 0", async () => {
+  const { context } = await createTestAccount();
+
+  const summary = await readSummary(context, "question", "travel, budget, gym, garden or invoice?");
+
+  expect(summary.countedWords).toEqual(["travel", "budget", "garden", "invoice"]);
+});
+
 test("a keyword in the title ranks above one in the notes", async () => {
   const { context } = await createTestAccount();
   await addTask(context, "Errand", { body: "Before travel", priority: "high" });

@@ -97,10 +97,8 @@ async function summarizeScope(context: SummaryContext, scope: QuestionScope) {
     periods.push({ ...summary.counts, ...(isItemized && (await countByDay(context, period))) });
     lists.push(...summary.lists);
   }
-  return {
-    facts: { totals: await countTotals(context, matches.keywordConditions), periods },
-    lists,
-  };
+  const totals = await countTotals(context, matches.keywordConditions);
+  return { facts: { countedWords: scope.keywords, totals, periods }, lists };
 }
 
 async function summarizeTask(context: SummaryContext, taskId: string) {
