@@ -41,7 +41,7 @@ function ConfigEditor({ config }: { config: AssistantConfig | null }) {
       <EndpointField form={form} />
       <KeyField form={form} keyOrigin={config?.hasKey ? config.confirmedOrigin : null} />
       <ModelField form={form} />
-      <FieldError message={form.getErrorMessage("root")} />
+      <FieldError message={form.formErrorMessage} />
       {checkResult?.error && <FailureCard error={checkResult.error} />}
       {!!successMessage && <Banner tone="done" icon={CircleCheck} message={successMessage} />}
       <View style={layout.buttonGroup}>

@@ -1,9 +1,11 @@
 import Eye from "lucide-react-native/icons/eye";
 import EyeOff from "lucide-react-native/icons/eye-off";
 import { useState } from "react";
+import { useController } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import type { ConfigForm } from "../../hooks/assistant/useConfigForm";
+import { getFieldErrorMessage } from "../../hooks/formErrors";
 import { findEndpointOrigin } from "../../lib/assistant/endpoint";
 import { PROVIDER_TYPES, type ProviderType } from "../../types/assistant";
 import { Button } from "../ui/Button";
@@ -32,15 +34,20 @@ function ConfigField({
   name,
   ...props
 }: FieldProps & TextFieldProps & { name: "endpoint" | "apiKey" | "model" }) {
+  const {
+    field: { ref, value },
+    fieldState,
+  } = useController({ control: form.control, name });
   return (
     <TextField
+      ref={ref}
       autoCapitalize="none"
       autoComplete="off"
       autoCorrect={false}
       enterKeyHint="done"
-      value={form.values[name]}
+      value={value}
       onChangeText={(text) => form.setField(name, text)}
-      errorMessage={form.getErrorMessage(name)}
+      errorMessage={getFieldErrorMessage(fieldState.error)}
       {...props}
     />
   );

@@ -7,6 +7,7 @@ import { useTranslation } from "react-i18next";
 import { Keyboard } from "react-native";
 import { useAccount } from "../../contexts/AccountContext";
 import { useFeedback } from "../../contexts/FeedbackContext";
+import { AppError } from "../../lib/AppError";
 import { configInputSchema, type ConfigInput } from "../../lib/assistant/configInput";
 import { ModelError } from "../../lib/assistant/ModelError";
 import {
@@ -68,6 +69,12 @@ export function useConfigForm(config: AssistantConfig | null) {
   const inputJson = JSON.stringify(values);
   const closeScreen = useDiscardGuard(form.formState.isDirty);
 
+  function showServiceError(error: unknown) {
+    setServiceError(form, error);
+    // The focus scrolls to the field, which can be off screen while the buttons are visible.
+    if (error instanceof AppError && error.field === "endpoint") form.setFocus("endpoint");
+  }
+
   async function checkEndpoint(sendRequest: (signal: AbortSignal) => Promise<void>) {
     const signal = createSignal();
     Keyboard.dismiss();
@@ -76,7 +83,7 @@ export function useConfigForm(config: AssistantConfig | null) {
     await sendRequest(signal).catch((error: unknown) => {
       if (signal.aborted) return;
       if (error instanceof ModelError) setCheckResult({ inputJson, error });
-      else setServiceError(form, error);
+      else showServiceError(error);
     });
   }
 
@@ -91,13 +98,13 @@ export function useConfigForm(config: AssistantConfig | null) {
   }
 
   return {
+    control: form.control,
     values,
     checkResult: checkResult?.inputJson === inputJson ? checkResult : null,
     models,
     closeModels: () => setModels(null),
     confirmAndDisableAssistant,
-    getErrorMessage: (name: keyof ConfigInput | "root") =>
-      getFieldErrorMessage(form.formState.errors[name]),
+    formErrorMessage: getFieldErrorMessage(form.formState.errors.root),
     setField(name: keyof ConfigInput, value: string) {
       form.setValue(name, value, { shouldDirty: true });
       form.clearErrors(name);
@@ -116,7 +123,7 @@ export function useConfigForm(config: AssistantConfig | null) {
       runAction((context) => saveAssistantConfig(context, input), {
         successMessage: t("assistant.settings.saved"),
         onSuccess: closeScreen,
-        onError: (error) => setServiceError(form, error),
+        onError: showServiceError,
       }),
     ),
   };
