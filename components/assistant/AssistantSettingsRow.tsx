@@ -9,7 +9,7 @@ export function AssistantSettingsRow() {
   const { data: config, isSuccess } = useAssistantConfig();
   const status = config?.confirmedOrigin
     ? t(`assistant.providers.${config.providerType}`)
-    : t("assistant.settings.off");
+    : t("settings.off");
   return (
     <ListRow
       icon={Sparkles}

@@ -1,5 +1,6 @@
 import ArrowUp from "lucide-react-native/icons/arrow-up";
 import CircleStop from "lucide-react-native/icons/circle-stop";
+import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { MAX_QUESTION_LENGTH } from "../../constants/assistant";
@@ -18,9 +19,28 @@ interface ComposerProps {
   onStop: () => void;
 }
 
+function QuestionField({ draft }: { draft: QuestionDraft }) {
+  const { t } = useTranslation();
+  const { inputRef, inputKey, text, setText } = draft;
+  const [initialText] = useState(text);
+  return (
+    <TextField
+      ref={inputRef}
+      label={t("assistant.composer.label")}
+      isLabelHidden
+      placeholder={t("assistant.composer.placeholder")}
+      defaultValue={initialText}
+      autoFocus={inputKey > 0 && initialText !== ""}
+      multiline
+      onChangeText={setText}
+      style={styles.input}
+    />
+  );
+}
+
 export function Composer({ draft, isReplying, onSend, onStop }: ComposerProps) {
   const { t } = useTranslation();
-  const { inputRef, inputMount, text, setText, replaceText } = draft;
+  const { inputRef, inputKey, text, replaceText } = draft;
   const question = text.trim();
   const isTooLong = countCharacters(question) > MAX_QUESTION_LENGTH;
 
@@ -35,18 +55,7 @@ export function Composer({ draft, isReplying, onSend, onStop }: ComposerProps) {
       <FieldError message={isTooLong ? t("assistant.errors.questionTooLong") : undefined} />
       <View style={styles.row}>
         <View style={layout.fill}>
-          <TextField
-            key={inputMount.key}
-            ref={inputRef}
-            label={t("assistant.composer.label")}
-            isLabelHidden
-            placeholder={t("assistant.composer.placeholder")}
-            defaultValue={inputMount.defaultValue}
-            autoFocus={inputMount.key > 0 && inputMount.defaultValue !== ""}
-            multiline
-            onChangeText={setText}
-            style={styles.input}
-          />
+          <QuestionField key={inputKey} draft={draft} />
         </View>
         {isReplying ? (
           <IconButton

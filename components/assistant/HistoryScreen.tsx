@@ -28,6 +28,7 @@ import { ListRow } from "../ui/ListRow";
 import { Screen } from "../ui/Screen";
 import { ScreenHeader } from "../ui/ScreenHeader";
 import { StateMessage } from "../ui/StateMessage";
+import { TextButton } from "../ui/TextButton";
 
 export function HistoryScreen() {
   const { t } = useTranslation();
@@ -80,9 +81,7 @@ export function HistoryScreen() {
     <Screen>
       <ScreenHeader title={t("assistant.history.title")} onBack={goBack}>
         {!!conversationsQuery.data?.length && (
-          <Button
-            variant="secondary"
-            isCompact
+          <TextButton
             label={t("assistant.history.deleteAll")}
             onPress={() =>
               void confirmAndDeleteConversations(

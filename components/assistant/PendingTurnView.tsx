@@ -7,12 +7,12 @@ import { openAssistantSettings } from "../../hooks/assistant/assistantNavigation
 import type { PendingTurn } from "../../hooks/assistant/useChat";
 import { ModelError, type ModelErrorKind } from "../../lib/assistant/ModelError";
 import type { ChatRequest } from "../../types/assistant";
-import { MarkdownView } from "../shared/MarkdownView";
 import { Button } from "../ui/Button";
 import { layout } from "../ui/layout";
 import { Text } from "../ui/Text";
 import { FailureCard } from "./FailureCard";
 import { MessageBubble } from "./MessageBubble";
+import { ReplyText } from "./ReplyText";
 
 const SETTINGS_ERROR_KINDS: ModelErrorKind[] = [
   "notConfigured",
@@ -51,7 +51,7 @@ export function PendingTurnView({
           </Text>
         </View>
       )}
-      {replyText !== "" && <MarkdownView text={replyText} isNavigationDisabled />}
+      {replyText !== "" && <ReplyText text={replyText} isIncomplete />}
       {!!error && (
         <FailureCard error={error}>
           {request.kind === "question" && (

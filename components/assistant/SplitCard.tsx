@@ -3,8 +3,9 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { SPACING } from "../../constants/design/tokens";
+import type { DraftStep, SplitDraft } from "../../hooks/assistant/useSplitDraft";
 import { useRunAction } from "../../hooks/useRunAction";
-import { previewNotes, type Step } from "../../lib/assistant/parseSteps";
+import { previewNotes } from "../../lib/assistant/parseSteps";
 import { createSubtasks } from "../../services/assistant/replyTasks";
 import { Button } from "../ui/Button";
 import { ListCard } from "../ui/Card";
@@ -14,13 +15,6 @@ import { layout } from "../ui/layout";
 import { ListRow } from "../ui/ListRow";
 import { SwitchRow } from "../ui/SwitchRow";
 import { StepSheet } from "./StepSheet";
-
-type DraftStep = Step & { isChosen: boolean };
-
-export interface SplitDraft {
-  steps: DraftStep[];
-  isSequential: boolean;
-}
 
 interface SplitCardProps {
   turnId: string;
@@ -35,8 +29,8 @@ export function SplitCard({ turnId, parentId, draft, onChange }: SplitCardProps)
   const { runAction } = useRunAction();
   const [editedIndex, setEditedIndex] = useState<number | null>(null);
   const { steps, isSequential } = draft;
-  const chosenSteps = steps.filter((step) => step.isChosen);
-  const count = chosenSteps.length;
+  const selectedSteps = steps.filter((step) => step.isSelected);
+  const count = selectedSteps.length;
 
   function updateStep(stepIndex: number, changes: Partial<DraftStep>) {
     onChange({
@@ -47,7 +41,8 @@ export function SplitCard({ turnId, parentId, draft, onChange }: SplitCardProps)
 
   function addSubtasks() {
     return runAction(
-      (context) => createSubtasks(context, { turnId, parentId, steps: chosenSteps, isSequential }),
+      (context) =>
+        createSubtasks(context, { turnId, parentId, steps: selectedSteps, isSequential }),
       { successMessage: t("assistant.split.added", { count }) },
     );
   }
@@ -60,11 +55,11 @@ export function SplitCard({ turnId, parentId, draft, onChange }: SplitCardProps)
             <ListRow
               role="checkbox"
               aria-label={step.title}
-              aria-checked={step.isChosen}
-              leading={<CheckMark shape="square" isChecked={step.isChosen} />}
+              aria-checked={step.isSelected}
+              leading={<CheckMark shape="square" isChecked={step.isSelected} />}
               title={step.title}
               subtitle={previewNotes(step.notes)}
-              onPress={() => updateStep(index, { isChosen: !step.isChosen })}
+              onPress={() => updateStep(index, { isSelected: !step.isSelected })}
             />
           </View>
           <IconButton
@@ -76,7 +71,7 @@ export function SplitCard({ turnId, parentId, draft, onChange }: SplitCardProps)
           />
           {index === editedIndex && (
             <StepSheet
-              number={index + 1}
+              title={t("assistant.split.editStep", { number: index + 1 })}
               step={step}
               onSave={(changes) => updateStep(index, changes)}
               onClose={() => setEditedIndex(null)}

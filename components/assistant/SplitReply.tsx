@@ -3,42 +3,27 @@ import CircleCheck from "lucide-react-native/icons/circle-check";
 import CornerDownRight from "lucide-react-native/icons/corner-down-right";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
+import { useSplitDraft } from "../../hooks/assistant/useSplitDraft";
 import { openTask } from "../../hooks/navigation";
-import { parseSteps } from "../../lib/assistant/parseSteps";
 import type { ChatTurn } from "../../types/assistant";
-import { MarkdownView } from "../shared/MarkdownView";
 import { Banner } from "../ui/Banner";
 import { ListCard } from "../ui/Card";
 import { layout } from "../ui/layout";
 import { ListRow } from "../ui/ListRow";
 import { Text } from "../ui/Text";
 import { TextButton } from "../ui/TextButton";
-import { SplitCard, type SplitDraft } from "./SplitCard";
+import { ReplyText } from "./ReplyText";
+import { SplitCard } from "./SplitCard";
 
-interface SplitReplyProps {
-  turn: ChatTurn;
-  /** Undefined until the user changes something. */
-  draft: SplitDraft | undefined;
-  onChange: (draft: SplitDraft) => void;
-}
-
-function createDraft(replyText: string): SplitDraft {
-  const steps = parseSteps(replyText).map((step) => ({ ...step, isChosen: true }));
-  return { steps, isSequential: false };
-}
-
-export function SplitReply({
-  turn,
-  draft = createDraft(turn.replyText),
-  onChange,
-}: SplitReplyProps) {
+export function SplitReply({ turn }: { turn: ChatTurn }) {
   const { t } = useTranslation();
+  const { draft, updateDraft } = useSplitDraft(turn);
   const { taskId, createdTasks } = turn;
 
   if (!taskId || draft.steps.length === 0) {
     return (
       <View style={layout.stack}>
-        <MarkdownView text={turn.replyText} isNavigationDisabled />
+        <ReplyText text={turn.replyText} isIncomplete={turn.isStopped} />
         <Banner
           tone="neutral"
           icon={CircleAlert}
@@ -76,7 +61,7 @@ export function SplitReply({
   return (
     <View style={layout.stack}>
       <Text>{t("assistant.split.introduction", { count: draft.steps.length })}</Text>
-      <SplitCard turnId={turn.id} parentId={taskId} draft={draft} onChange={onChange} />
+      <SplitCard turnId={turn.id} parentId={taskId} draft={draft} onChange={updateDraft} />
     </View>
   );
 }

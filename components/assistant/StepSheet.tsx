@@ -10,20 +10,20 @@ import { Sheet } from "../ui/Sheet";
 const stepSchema = taskInputSchema.pick({ title: true, body: true });
 
 interface StepSheetProps {
-  number: number;
+  title: string;
   step: Step;
   onSave: (step: Step) => void;
   onClose: () => void;
 }
 
 /** Dismissing the sheet keeps the edits. Only Cancel drops them. */
-export function StepSheet({ number, step, onSave, onClose }: StepSheetProps) {
+export function StepSheet({ title, step, onSave, onClose }: StepSheetProps) {
   const { t } = useTranslation();
   const { control, submitForm } = useServiceForm(
     stepSchema,
     { title: step.title, body: step.notes },
-    async ({ title, body }) => {
-      onSave({ title, notes: body });
+    async (input) => {
+      onSave({ title: input.title, notes: input.body });
       onClose();
     },
   );
@@ -36,7 +36,7 @@ export function StepSheet({ number, step, onSave, onClose }: StepSheetProps) {
 
   return (
     <Sheet
-      title={t("assistant.split.editStep", { number })}
+      title={title}
       onClose={submitForm}
       footer={
         <>

@@ -10,14 +10,13 @@ import { SPACING } from "../../constants/design/tokens";
 import { useTurnActions } from "../../hooks/assistant/useTurnActions";
 import { openTask } from "../../hooks/navigation";
 import type { ChatTurn } from "../../types/assistant";
-import { MarkdownView } from "../shared/MarkdownView";
 import { Chip } from "../ui/Chip";
 import { IconButton } from "../ui/IconButton";
 import { layout } from "../ui/layout";
 import { Text } from "../ui/Text";
 import { MessageBubble } from "./MessageBubble";
 import { PayloadLink } from "./PayloadLink";
-import type { SplitDraft } from "./SplitCard";
+import { ReplyText } from "./ReplyText";
 import { SplitReply } from "./SplitReply";
 
 interface TurnProps {
@@ -70,26 +69,16 @@ function ReplyActions({ conversationId, turn }: TurnProps) {
   );
 }
 
-interface TurnViewProps extends TurnProps {
-  splitDraft: SplitDraft | undefined;
-  onChangeSplitDraft: (turnId: string, draft: SplitDraft) => void;
-}
-
-export const TurnView = memo(function TurnView(props: TurnViewProps) {
-  const { conversationId, turn, splitDraft, onChangeSplitDraft } = props;
+export const TurnView = memo(function TurnView({ conversationId, turn }: TurnProps) {
   const { t } = useTranslation();
   return (
     <>
       <MessageBubble text={turn.text} />
       <PayloadLink turn={turn} />
       {turn.kind === "split" ? (
-        <SplitReply
-          turn={turn}
-          draft={splitDraft}
-          onChange={(draft) => onChangeSplitDraft(turn.id, draft)}
-        />
+        <SplitReply turn={turn} />
       ) : (
-        <MarkdownView text={turn.replyText} isNavigationDisabled />
+        <ReplyText text={turn.replyText} isIncomplete={turn.isStopped} />
       )}
       {turn.isStopped && (
         <Text variant="caption" color="hint" style={styles.stoppedNote}>

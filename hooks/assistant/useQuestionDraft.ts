@@ -15,7 +15,7 @@ export function useQuestionDraft(unansweredText: string) {
   const inputRef = useRef<TextInput>(null);
   const [text, setText] = useState(unsentTexts.get(serviceContext) ?? "");
   // The input is uncontrolled, so it is mounted again to show other text.
-  const [inputMount, setInputMount] = useState({ key: 0, defaultValue: text });
+  const [inputKey, setInputKey] = useState(0);
 
   useEffect(() => {
     unsentTexts.set(serviceContext, text || unansweredText);
@@ -23,10 +23,10 @@ export function useQuestionDraft(unansweredText: string) {
 
   function replaceText(nextText: string) {
     setText(nextText);
-    setInputMount({ key: inputMount.key + 1, defaultValue: nextText });
+    setInputKey(inputKey + 1);
   }
 
-  return { inputRef, inputMount, text, setText, replaceText };
+  return { inputRef, inputKey, text, setText, replaceText };
 }
 
 export type QuestionDraft = ReturnType<typeof useQuestionDraft>;

@@ -1,7 +1,7 @@
 import { isLocalHost, normalizeEndpoint } from "./endpoint";
 
 // prettier-ignore
-test.each([
+const ADDRESS_CASES = [
   ["openaiCompatible", "api.example", "https://api.example/v1"],
   ["openaiCompatible", ' "HTTPS://API.example/v1/" ', "https://api.example/v1"],
   ["openaiCompatible", "https://api.example/compatible-mode/v1/chat/completions", "https://api.example/compatible-mode/v1"],
@@ -14,16 +14,24 @@ test.each([
   ["ollama", "https://proxy.example/ollama/v1", "https://proxy.example/ollama"],
   ["gemini", "https://api.example/v1beta/", "https://api.example"],
   ["gemini", "https://api.example/v1beta/models/small:generateContent?key=secret", "https://api.example"],
-])("%s reads %j as %s", (providerType, text, expectedUrl) => {
+];
+
+test.each(ADDRESS_CASES)("%s reads %j as %s", (providerType, text, expectedUrl) => {
   expect(normalizeEndpoint(providerType, text)).toBe(expectedUrl);
-  expect(normalizeEndpoint(providerType, expectedUrl)).toBe(expectedUrl);
 });
+
+test.each(ADDRESS_CASES)(
+  "%s keeps the normalized form of %j",
+  (providerType, _text, expectedUrl) => {
+    expect(normalizeEndpoint(providerType, expectedUrl)).toBe(expectedUrl);
+  },
+);
 
 test.each([
   ["http://api.example", "endpointInsecure"],
   ["http://192.168.1.20.example", "endpointInsecure"],
   ["http://203.0.113.7:11434", "endpointInsecure"],
-  ["https://mei:secret@api.example", "endpointHasLogin"],
+  ["https://mei:secret@api.example", "endpointHasCredentials"],
   ["ftp://studio.local", "endpointInvalid"],
   ["https:/api.example", "endpointInvalid"],
   ["https//api.example", "endpointInvalid"],

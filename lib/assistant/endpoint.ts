@@ -25,7 +25,9 @@ export function isLocalHost(hostname: string): boolean {
   return LOCAL_HOST_PATTERNS.some((pattern) => pattern.test(hostname));
 }
 
-function createEndpointError(reason: "endpointInvalid" | "endpointInsecure" | "endpointHasLogin") {
+function createEndpointError(
+  reason: "endpointInvalid" | "endpointInsecure" | "endpointHasCredentials",
+) {
   // The text is left out of the message because it can hold a key.
   return new AppError(`assistant.errors.${reason}`, `Refused endpoint: ${reason}`, {
     field: "endpoint",
@@ -63,7 +65,7 @@ export function normalizeEndpoint(providerType: ProviderType, text: string): str
 
   const url = completeUrl(providerType, address);
   if (!["http:", "https:"].includes(url.protocol)) throw createEndpointError("endpointInvalid");
-  if (url.username || url.password) throw createEndpointError("endpointHasLogin");
+  if (url.username || url.password) throw createEndpointError("endpointHasCredentials");
   if (url.protocol === "http:" && !isLocalHost(url.hostname)) {
     throw createEndpointError("endpointInsecure");
   }

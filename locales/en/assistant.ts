@@ -41,7 +41,7 @@ export const assistant = {
     sharedCount_other: "{{count}} tasks shared",
     action: "See what was sent",
     title: "What was sent",
-    subtitle: "Nothing else left this phone, apart from your key.",
+    subtitle: "Only this and any API key left your phone.",
     formatted: "Formatted",
     exact: "Exact text",
   },
@@ -73,7 +73,6 @@ export const assistant = {
   },
   settings: {
     title: "Assistant settings",
-    off: "Off",
     privacy:
       "Only the assistant uses the network. It contacts just this endpoint, and only when you ask.",
     provider: "Provider type",
@@ -112,7 +111,8 @@ export const assistant = {
     endpointInvalid: "This isn’t a web address. It should look like https://api.example.com",
     endpointInsecure:
       "Plain http:// would send your tasks and key across the internet unencrypted. Use https://, or an address on your own network.",
-    endpointHasLogin: "Take the name and password out of the address, and enter the key below",
+    endpointHasCredentials:
+      "Take the name and password out of the address, and enter the key below",
     keyInvalid: "This doesn’t look like a key. Copy it again, without spaces or other text.",
     modelRequired: "Enter or choose a model",
     questionTooLong: "A question can have up to 1,000 characters",

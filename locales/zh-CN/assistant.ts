@@ -6,7 +6,7 @@ export const assistant: Translation<Messages["assistant"]> = {
   providers: { openaiCompatible: "OpenAI 兼容", ollama: "Ollama", gemini: "Gemini" },
   welcome: {
     title: "有什么可以帮你？",
-    message: "把大任务拆成小步骤，问问进展，或者写一份报告。",
+    message: "拆分大任务、了解进展，或写一份报告。",
     privacy: "你的消息和相关任务只会发送到 {{host}}。",
     examples: {
       next: "今天应该先做什么？",
@@ -71,12 +71,11 @@ export const assistant: Translation<Messages["assistant"]> = {
   },
   settings: {
     title: "助手设置",
-    off: "未开启",
     privacy: "只有助手会联网。它只在你发起请求时访问这里填写的地址。",
     provider: "服务类型",
     endpoint: "接口地址",
     endpointHints: {
-      openaiCompatible: "DeepSeek、通义千问、LM Studio 等兼容 OpenAI 接口的服务。",
+      openaiCompatible: "适用于 DeepSeek、通义千问、LM Studio 等服务。",
       ollama: "电脑在当前 Wi-Fi 下的地址。启动 Ollama 时请设置 OLLAMA_HOST=0.0.0.0。",
       gemini: "Google 的 Gemini 接口，或你自己的代理地址。",
     },
@@ -108,7 +107,7 @@ export const assistant: Translation<Messages["assistant"]> = {
     endpointRequired: "请输入接口地址",
     endpointInvalid: "这不是有效的网址，格式应类似 https://api.example.com",
     endpointInsecure: "http:// 会在互联网上明文传输你的任务和密钥。请使用 https:// 或局域网地址。",
-    endpointHasLogin: "请去掉地址中的用户名和密码，并在下方填写密钥",
+    endpointHasCredentials: "请去掉地址中的用户名和密码，并在下方填写密钥",
     keyInvalid: "这不像是密钥。请重新复制，不要带空格或其他文字。",
     modelRequired: "请输入或选择模型",
     questionTooLong: "问题最多 1,000 个字",
