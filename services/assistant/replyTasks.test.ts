@@ -16,7 +16,7 @@ async function createSplitTurn() {
   const turnId = await sendMessage(context, "Split", { kind: "split", taskId: parentId });
   return {
     context,
-    addSteps: (titles, isSequential = false) =>
+    addSteps: (titles, { isSequential = false } = {}) =>
       createSubtasks(context, {
         turnId,
         parentId,
@@ -27,21 +27,34 @@ async function createSplitTurn() {
   };
 }
 
-test("subtasks keep the order of the steps and take their parent's category", async () => {
+test("subtasks keep the order of the steps", async () => {
   const { addSteps, listSubtasks } = await createSplitTurn();
 
   await addSteps(["Pack", "Drive"]);
 
-  expect(await listSubtasks()).toMatchObject([
-    { title: "Pack", category: "life", isBlocked: false },
-    { title: "Drive", category: "life", isBlocked: false },
-  ]);
+  expect(await listSubtasks()).toMatchObject([{ title: "Pack" }, { title: "Drive" }]);
+});
+
+test("a subtask takes its parent's category and priority", async () => {
+  const { addSteps, listSubtasks } = await createSplitTurn();
+
+  await addSteps(["Pack"]);
+
+  expect(await listSubtasks()).toMatchObject([{ category: "life", priority: "high" }]);
+});
+
+test("subtasks that are not sequential wait for nothing", async () => {
+  const { addSteps, listSubtasks } = await createSplitTurn();
+
+  await addSteps(["Pack", "Drive"]);
+
+  expect(await listSubtasks()).toMatchObject([{ isBlocked: false }, { isBlocked: false }]);
 });
 
 test("each sequential subtask waits for the one before", async () => {
   const { addSteps, listSubtasks } = await createSplitTurn();
 
-  await addSteps(["Pack", "Drive", "Unpack"], true);
+  await addSteps(["Pack", "Drive", "Unpack"], { isSequential: true });
 
   expect((await listSubtasks()).map((task) => task.blockerTitle)).toEqual([null, "Pack", "Drive"]);
 });
@@ -56,7 +69,7 @@ test("an invalid step creates no subtask", async () => {
 
 test("undo offers the steps again", async () => {
   const { context, addSteps } = await createSplitTurn();
-  const { undoStepId } = await addSteps(["Pack", "Drive"], true);
+  const { undoStepId } = await addSteps(["Pack", "Drive"], { isSequential: true });
 
   await undoAction(context, undoStepId);
 

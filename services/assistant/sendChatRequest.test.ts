@@ -96,7 +96,7 @@ test("earlier turns do not resend a task that was deleted since", async () => {
   expect(standIns.model.requests[1].body).not.toContain("Surprise party");
 });
 
-test("a split turn outlives the purge of its task", async () => {
+test("a split turn remains after its task is purged", async () => {
   const { context } = await createConfiguredAccount();
   const taskId = await addTask(context, "Move");
   await sendMessage(context, "Split", { kind: "split", taskId });

@@ -13,7 +13,7 @@ test.beforeEach(async ({ page, t, openApp }) => {
   await saveModel(page, t);
 });
 
-test("the chat follows a long reply to its end", async ({ page, t }) => {
+test("the chat scrolls to the end of a long reply", async ({ page, t }) => {
   await configureModel(page, { replyText: buildLongReply("Line", 50) });
 
   await askQuestion(page, t, "Tell me everything");
@@ -21,7 +21,7 @@ test("the chat follows a long reply to its end", async ({ page, t }) => {
   await expect(getControl(page, "button", "Save as task")).toBeInViewport();
 });
 
-test("scrolling up stops the chat from following the reply", async ({ page, t }) => {
+test("scrolling up disables auto-scroll", async ({ page, t }) => {
   await configureModel(page, { behavior: "stall", replyText: buildLongReply("Line", 100) });
   await askQuestion(page, t, "Tell me everything");
   await expect(getParagraph(page, "Line 50")).toBeInViewport();

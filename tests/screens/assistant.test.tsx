@@ -1,8 +1,9 @@
 import { screen } from "@testing-library/react-native";
-import { saveAssistantConfig } from "../../services/assistant/config";
+import { deleteAssistantConfig, saveAssistantConfig } from "../../services/assistant/config";
 import { sendMessage, TEST_CONFIG } from "../support/assistant";
 import {
   advanceTimers,
+  changeAppState,
   createSignedInDevice,
   pressButton,
   pressControl,
@@ -36,6 +37,12 @@ async function splitFromDetail(replyText) {
   await pressButton("Split with assistant");
   await screen.findByText("See what was sent");
   return { ...device, parentId };
+}
+
+async function reopenConversation(title) {
+  await pressButton("New chat");
+  await pressButton("Chat history");
+  await pressButton(title);
 }
 
 test("asks for a model before one is set up", async () => {
@@ -87,6 +94,18 @@ test("a failed question is in the composer after leaving and returning", async (
   expect(await screen.findByLabelText("Question")).toHaveDisplayValue("How am I doing?");
 });
 
+test("the composer shows its unsent text after the assistant is turned off and on", async () => {
+  const { context } = await openChat();
+  await typeText("Question", "How am I doing?");
+
+  await deleteAssistantConfig(context);
+  await changeAppState("active");
+  await saveAssistantConfig(context, TEST_CONFIG);
+  await changeAppState("active");
+
+  expect(screen.getByLabelText("Question")).toHaveDisplayValue("How am I doing?");
+});
+
 test("Stop keeps the part of the reply that arrived", async () => {
   await openChat({ behavior: "stall", replyText: "Arrived.Missing." });
   await askQuestion();
@@ -98,7 +117,7 @@ test("Stop keeps the part of the reply that arrived", async () => {
   expect(screen.getByText("You stopped this reply")).toBeOnTheScreen();
 });
 
-test("refuses a question over the limit and keeps it", async () => {
+test("refuses a question over the limit", async () => {
   await openChat();
 
   await typeText("Question", "问".repeat(1001));
@@ -130,6 +149,25 @@ test("adds the ticked steps, as edited, as subtasks", async () => {
   expect(subtasks.map((task) => task.title).sort()).toEqual(["Hire a van", "Pack"]);
 });
 
+test("an edited step is still edited when its chat is opened again", async () => {
+  await splitFromDetail("1. Pack\n2. Drive");
+  await pressButton("Edit step 2");
+  await typeText("Title", "Hire a van");
+  await pressButton("Done");
+
+  await reopenConversation(/^Split “Move”/);
+
+  expect(screen.getByRole("checkbox", { name: "Hire a van" })).toBeOnTheScreen();
+});
+
+test("opening a split's chat again sends no second request", async () => {
+  const { standIns } = await splitFromDetail("1. Pack\n2. Drive");
+
+  await reopenConversation(/^Split “Move”/);
+
+  expect(standIns.model.requests).toHaveLength(1);
+});
+
 test("says so when a split reply has no list", async () => {
   await splitFromDetail("Where are you moving to?");
 
@@ -159,14 +197,20 @@ test.each([
   expect(standIns.system.calls).toContainEqual(expectedCall);
 });
 
+test("New chat leaves the earlier conversation", async () => {
+  await openChat();
+  await askQuestion();
+
+  await pressButton("New chat");
+
+  expect(screen.getByText("What can I help with?")).toBeOnTheScreen();
+});
+
 test("the history reopens an earlier conversation", async () => {
   await openChat();
   await askQuestion();
-  await pressButton("New chat");
-  expect(screen.queryByText("All is on track.")).toBeNull();
 
-  await pressButton("Chat history");
-  await pressButton(/^How am I doing/);
+  await reopenConversation(/^How am I doing/);
 
   expect(await screen.findByText("All is on track.")).toBeOnTheScreen();
 });

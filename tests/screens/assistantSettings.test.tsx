@@ -18,14 +18,21 @@ async function fillSettings(endpoint) {
   return device;
 }
 
-test("saves a pasted address with a model from the endpoint's list", async () => {
-  const { context } = await fillSettings("Studio.local:11434/api/chat");
+test("saves a model from the endpoint's list", async () => {
+  await fillSettings("studio.local");
 
   await pressButton("Choose");
   await pressControl("radio", "qwen3");
   await pressButton("Save");
 
   expect(await screen.findByText("Ollama · qwen3")).toBeOnTheScreen();
+});
+
+test("saves the base URL of a pasted address", async () => {
+  const { context } = await fillSettings("Studio.local:11434/api/chat");
+
+  await pressButton("Save");
+
   expect(await getAssistantConfig(context)).toMatchObject({
     endpoint: "http://studio.local:11434",
   });
