@@ -1,4 +1,5 @@
 import { sql } from "kysely";
+import { baseListsSchema, rebaseDraft, type BaseLists } from "../../lib/editor/rebaseDraft";
 import { DEFAULT_TASK_INPUT, type TaskInput } from "../../lib/tasks/taskInput";
 import { sweepAfterCommit } from "../attachments/attachmentFiles";
 import { createRowKey, type ServiceContext } from "../context";
@@ -12,7 +13,11 @@ export interface TaskDraft {
   taskId: string | null;
   /** Only the fields that differ from the stored task, or from `DEFAULT_TASK_INPUT`. */
   changes: Partial<TaskInput>;
+  baseLists?: BaseLists;
 }
+
+/** The JSON in `drafts.content`. */
+type DraftContent = Partial<TaskInput> & { baseLists?: unknown };
 
 export interface EditorState {
   baseInput: TaskInput;
@@ -25,7 +30,11 @@ export function hasText({ title, body }: Partial<TaskInput>): boolean {
   return Boolean(title || body);
 }
 
-async function findLatestDraft({ database, accountId }: ServiceContext, taskId: string | null) {
+async function findLatestDraft(
+  { database, accountId }: ServiceContext,
+  taskId: string | null,
+  baseInput: TaskInput,
+): Promise<TaskDraft | undefined> {
   const row = await database
     .selectFrom("drafts")
     .select(["id", "content"])
@@ -33,7 +42,10 @@ async function findLatestDraft({ database, accountId }: ServiceContext, taskId: 
     .where("taskId", "is", taskId)
     .orderBy(sql`rowid`, "desc")
     .executeTakeFirst();
-  return row && { id: row.id, taskId, changes: JSON.parse(row.content) as Partial<TaskInput> };
+  if (!row) return undefined;
+  const { baseLists, ...storedChanges } = JSON.parse(row.content) as DraftContent;
+  const changes = rebaseDraft(storedChanges, baseListsSchema.parse(baseLists), baseInput);
+  return { id: row.id, taskId, changes };
 }
 
 /**
@@ -45,18 +57,23 @@ export async function loadEditorState(
   taskId: string | null,
   initialFields: Partial<TaskInput> = {},
 ): Promise<EditorState> {
-  const storedDraft = hasText(initialFields) ? undefined : await findLatestDraft(context, taskId);
+  const baseInput = taskId ? await getTaskInput(context, taskId) : DEFAULT_TASK_INPUT;
+  const storedDraft = hasText(initialFields)
+    ? undefined
+    : await findLatestDraft(context, taskId, baseInput);
   return {
-    baseInput: taskId ? await getTaskInput(context, taskId) : DEFAULT_TASK_INPUT,
+    baseInput,
     draft: storedDraft ?? { id: createRowKey(context).id, taskId, changes: initialFields },
     isRestored: storedDraft !== undefined,
   };
 }
 
-export async function storeDraft(context: ServiceContext, { id, taskId, changes }: TaskDraft) {
+export async function storeDraft(context: ServiceContext, draft: TaskDraft) {
+  const { id, taskId, changes, baseLists } = draft;
+  const content: DraftContent = { ...changes, baseLists };
   await context.database
     .replaceInto("drafts")
-    .values({ accountId: context.accountId, id, taskId, content: JSON.stringify(changes) })
+    .values({ accountId: context.accountId, id, taskId, content: JSON.stringify(content) })
     .execute();
 }
 

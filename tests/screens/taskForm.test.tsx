@@ -1,5 +1,7 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 import { Platform } from "react-native";
+import { addDependency } from "../../services/tasks/dependencies";
+import { getTaskInput } from "../../services/tasks/getTask";
 import {
   advanceTimers,
   createSignedInDevice,
@@ -71,6 +73,24 @@ test("the editor restores its draft after a restart", async () => {
   await restartApp(device, "/task/edit");
 
   expect(screen.getByLabelText("Title")).toHaveDisplayValue("Unsaved");
+});
+
+test("saving a restored draft keeps a dependency that was added since", async () => {
+  const device = await createSignedInDevice();
+  const successorId = await addTask(device.context, "Edited");
+  const pickedId = await addTask(device.context, "Picked");
+  const predecessorId = await addTask(device.context, "Added since");
+  await renderApp(device, `/task/edit?taskId=${successorId}`);
+  await pressButton("Waits for");
+  await pressControl("checkbox", "Picked");
+  await pressButton("Done");
+  await addDependency(device.context, { predecessorId, successorId });
+
+  await restartApp(device, `/task/edit?taskId=${successorId}`);
+  await pressButton("Save");
+
+  const { predecessorIds } = await getTaskInput(device.context, successorId);
+  expect(new Set(predecessorIds)).toEqual(new Set([pickedId, predecessorId]));
 });
 
 test("closing the editor and confirming discards the draft", async () => {
