@@ -66,7 +66,7 @@ export function ProviderField({ form }: FieldProps) {
           label: t(`assistant.providers.${value}`),
         }))}
         selectedValue={form.values.providerType}
-        onSelect={(providerType) => form.setField("providerType", providerType)}
+        onSelect={form.selectProvider}
       />
     </View>
   );

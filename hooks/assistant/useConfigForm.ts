@@ -1,7 +1,7 @@
 import { zodResolver } from "@hookform/resolvers/zod";
 import { useNavigation } from "expo-router";
 import { usePreventRemove } from "expo-router/react-navigation";
-import { useEffect, useState } from "react";
+import { useEffect, useRef, useState } from "react";
 import { useForm, useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { Keyboard } from "react-native";
@@ -16,6 +16,8 @@ import {
   type AssistantConfig,
 } from "../../services/assistant/config";
 import { listModels, testConnection } from "../../services/assistant/endpointChecks";
+import type { ProviderType } from "../../types/assistant";
+import { useConfirmDiscard } from "../editor/useConfirmDiscard";
 import { getFieldErrorMessage, setServiceError } from "../formErrors";
 import { goBack } from "../navigation";
 import { useRunAction } from "../useRunAction";
@@ -29,20 +31,12 @@ interface CheckResult {
 
 /** Asks before the screen is left with `hasChanges`. The returned function leaves without asking. */
 function useDiscardGuard(hasChanges: boolean) {
-  const { t } = useTranslation();
   const navigation = useNavigation();
-  const { requestConfirmation } = useFeedback();
+  const confirmDiscard = useConfirmDiscard();
   const [isClosing, setIsClosing] = useState(false);
 
   usePreventRemove(hasChanges && !isClosing, async ({ data }) => {
-    const isConfirmed = await requestConfirmation({
-      title: t("editor.discard.title"),
-      message: t("editor.discard.message"),
-      confirmLabel: t("editor.discard.confirm"),
-      cancelLabel: t("editor.discard.cancel"),
-      isDestructive: true,
-    });
-    if (isConfirmed) navigation.dispatch(data.action);
+    if (await confirmDiscard()) navigation.dispatch(data.action);
   });
   useEffect(() => {
     if (isClosing) goBack();
@@ -68,6 +62,15 @@ export function useConfigForm(config: AssistantConfig | null) {
   const values = useWatch({ control: form.control, compute: (input: ConfigInput) => input });
   const inputJson = JSON.stringify(values);
   const closeScreen = useDiscardGuard(form.formState.isDirty);
+
+  const inputByProviderRef = useRef<Partial<Record<ProviderType, ConfigInput>>>({});
+
+  /** Each provider has its own fields, so that one's key is never sent to another's endpoint. */
+  function selectProvider(providerType: ProviderType) {
+    inputByProviderRef.current[values.providerType] = { ...values };
+    const emptyInput = { providerType, endpoint: "", model: "", apiKey: "" };
+    form.reset(inputByProviderRef.current[providerType] ?? emptyInput, { keepDefaultValues: true });
+  }
 
   function showServiceError(error: unknown) {
     setServiceError(form, error);
@@ -104,6 +107,7 @@ export function useConfigForm(config: AssistantConfig | null) {
     models,
     closeModels: () => setModels(null),
     confirmAndDisableAssistant,
+    selectProvider,
     formErrorMessage: getFieldErrorMessage(form.formState.errors.root),
     setField(name: keyof ConfigInput, value: string) {
       form.setValue(name, value, { shouldDirty: true });

@@ -47,6 +47,26 @@ test.each(["Test", "Choose", "Save"])("%s refuses plain HTTP to a public host", 
   expect(standIns.model.requests).toEqual([]);
 });
 
+test("a key for another provider is not sent to the previous provider's endpoint", async () => {
+  const { standIns } = await fillSettings("https://models.example");
+
+  await pressControl("radio", "Gemini");
+  await typeText("Model name", "flash");
+  await typeText("API key", "gemini-key");
+  await pressButton("Test");
+
+  expect(standIns.model.requests).toEqual([]);
+});
+
+test("returning to a provider restores what was typed for it", async () => {
+  await fillSettings("studio.local");
+
+  await pressControl("radio", "Gemini");
+  await pressControl("radio", "Ollama");
+
+  expect(screen.getByLabelText("Endpoint URL")).toHaveDisplayValue("studio.local");
+});
+
 test("Test reports a rejected key", async () => {
   const { standIns } = await fillSettings("studio.local");
   standIns.model.behavior = "keyRejected";
