@@ -10,7 +10,7 @@ import { useTaskCompletion } from "../../hooks/tasks/useTaskCompletion";
 import { useRowLimit } from "../../hooks/useRowLimit";
 import { getMonthStart } from "../../lib/dates/calendarDate";
 import type { CalendarDate } from "../../types/dates";
-import { QueryContent } from "../shared/QueryContent";
+import { QueryContent, QueryError } from "../shared/QueryContent";
 import { AnimatedList } from "../ui/AnimatedList";
 import { ListCard } from "../ui/Card";
 import { layout } from "../ui/layout";
@@ -42,7 +42,7 @@ export function MonthView({ viewSwitch, selectedDate, onSelectDate }: MonthViewP
   const listHeader = (
     <View style={styles.listHeader}>
       <MonthPager selectedDate={selectedDate} onSelectDate={onSelectDate} />
-      {countsQuery.isError && day && <QueryContent query={countsQuery}>{() => null}</QueryContent>}
+      {countsQuery.isError && day && <QueryError query={countsQuery} />}
       <SectionTitle
         title={formatDate(selectedDate, "weekdayShortMonthDay")}
         count={day?.taskCount || undefined}
@@ -53,7 +53,9 @@ export function MonthView({ viewSwitch, selectedDate, onSelectDate }: MonthViewP
       />
     </View>
   );
-  const emptyContent = (
+  const emptyContent = dayQuery.isError ? (
+    <QueryError query={dayQuery} />
+  ) : (
     <QueryContent query={dayQuery}>
       {() => (
         <View style={layout.screenMargin}>

@@ -31,6 +31,7 @@ export const common: Translation<Messages["common"]> = {
     databaseTooNew: "这些数据由更新版本的 Daylace 保存，请更新应用后再打开。没有删除任何内容。",
     databaseUnreadable: "没有删除任何内容。请检查手机的存储空间或重启手机，然后重试。",
     invalidInput: "此项内容无效",
+    refreshFailed: "刷新失败，显示的可能不是最新内容。",
     loadFailedTitle: "加载失败",
     loadFailed: "暂时无法读取数据，内容没有任何改动。",
     undoExpired: "此操作已无法撤销",

@@ -45,7 +45,7 @@ async function timeRound(page, timeStep, roundIndex) {
   await tapButton(page, "Clear search");
   await timeStep("Open Graph", getTab("Graph"), "Fit to screen");
   await timeStep("Open Calendar", getTab("Calendar"), "Tuesday, Jan 12");
-  await timeStep("Open Gantt", getRadio("Gantt"), "Critical path");
+  await timeStep("Open Gantt", getRadio("Gantt"), " days, To do");
   await getRadio("Month").tap();
   await timeStep("Open Focus", getTab("Focus"), "Streak");
   await tapControl(page, "tab", "Tasks");
@@ -60,6 +60,7 @@ for (const rate of [1, 4]) {
     test.slow();
     await openApp("/", { data: "generated" });
     await page.getByText("Today’s progress").waitFor();
+    await waitForSettledScreen(page);
     const unthrottledLoopMs = await page.evaluate(timeFixedLoop);
     const session = await page.context().newCDPSession(page);
     await session.send("Emulation.setCPUThrottlingRate", { rate });

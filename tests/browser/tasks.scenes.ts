@@ -26,6 +26,14 @@ test("task list", async ({ page, t, localize, openApp, captureState }) => {
   await captureState("tasks-load-error");
 });
 
+test("failed refresh", async ({ page, t, openApp, captureState }) => {
+  await openApp();
+  await page.getByText(t("tasks.progress.title")).waitFor();
+  await setFailingNames(page, ["sqlite.read"]);
+  await page.evaluate(() => document.dispatchEvent(new Event("visibilitychange")));
+  await captureState("tasks-refresh-error");
+});
+
 test("recycle bin", async ({ page, t, openApp, captureState }) => {
   await openApp("/recycle-bin");
   await captureState("bin-list");

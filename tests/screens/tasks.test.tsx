@@ -110,6 +110,31 @@ test("a failed completion shows an error and leaves the task open", async () => 
   expect(screen.getByRole("checkbox", { name: "Task A" })).not.toBeChecked();
 });
 
+describe("when a reload fails", () => {
+  async function failReload() {
+    const device = await renderDependentTasks();
+    device.standIns.failures.setFailingNames(["sqlite.read"]);
+    await changeAppState("active");
+    return device;
+  }
+
+  test("the loaded tasks stay, below a notice", async () => {
+    await failReload();
+
+    expect(screen.getByText(/^Couldn’t refresh/)).toBeOnTheScreen();
+    expect(screen.getByRole("checkbox", { name: "Task A" })).toBeOnTheScreen();
+  });
+
+  test("Try again removes the notice", async () => {
+    const { standIns } = await failReload();
+    standIns.failures.setFailingNames([]);
+
+    await pressButton("Try again");
+
+    expect(screen.queryByText(/^Couldn’t refresh/)).not.toBeOnTheScreen();
+  });
+});
+
 test("the Ready chip hides blocked tasks", async () => {
   await renderDependentTasks();
 
