@@ -1,6 +1,5 @@
 import { router, useLocalSearchParams } from "expo-router";
 import SearchX from "lucide-react-native/icons/search-x";
-import { memo } from "react";
 import { useTranslation } from "react-i18next";
 import { useDetailContent, type LoadNextPage } from "../../hooks/editor/useDetailContent";
 import { goBack } from "../../hooks/navigation";
@@ -24,8 +23,7 @@ interface TaskSectionsProps {
   onShowMore: LoadNextPage;
 }
 
-/** Memoized, because the screen renders again whenever it gains or loses the focus. */
-const TaskSections = memo(function TaskSections({ content, onShowMore }: TaskSectionsProps) {
+function TaskSections({ content, onShowMore }: TaskSectionsProps) {
   const { task, subtasks, activity, occurrences } = content;
   return (
     <>
@@ -44,7 +42,7 @@ const TaskSections = memo(function TaskSections({ content, onShowMore }: TaskSec
       <TaskFooter task={task} />
     </>
   );
-});
+}
 
 function TaskNotFound() {
   const { t } = useTranslation();

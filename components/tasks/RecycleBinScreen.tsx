@@ -13,7 +13,6 @@ import { toCalendarDate } from "../../lib/dates/localTime";
 import type { DeletedTask } from "../../services/tasks/recycleBin";
 import { QueryContent } from "../shared/QueryContent";
 import { AnimatedList } from "../ui/AnimatedList";
-import { Button } from "../ui/Button";
 import { ListCard } from "../ui/Card";
 import { StateMessage } from "../ui/StateMessage";
 import { IconButton } from "../ui/IconButton";
@@ -21,6 +20,7 @@ import { layout } from "../ui/layout";
 import { ListRow } from "../ui/ListRow";
 import { Screen } from "../ui/Screen";
 import { ScreenHeader } from "../ui/ScreenHeader";
+import { TextButton } from "../ui/TextButton";
 
 export function RecycleBinScreen() {
   const { t } = useTranslation();
@@ -71,9 +71,7 @@ export function RecycleBinScreen() {
         onBack={goBack}
       >
         {taskCount > 0 && (
-          <Button
-            variant="secondary"
-            isCompact
+          <TextButton
             label={t("recycleBin.emptyBin.action")}
             onPress={() => void confirmAndEmptyBin(taskCount)}
           />

@@ -1,8 +1,6 @@
 import { findTasks, type TaskSearch } from "../../services/tasks/findTasks";
-import { getTaskDetail } from "../../services/tasks/getTask";
 import type { TaskListRequest } from "../../services/tasks/getTaskList";
 import { getTaskOverview } from "../../services/tasks/getTaskOverview";
-import { listOccurrences } from "../../services/tasks/occurrences";
 import { countDeletedTasks, listDeletedTasks } from "../../services/tasks/recycleBin";
 import { listTaskSummaries } from "../../services/tasks/taskSummaries";
 import { useAccountQuery } from "../useAccountQuery";
@@ -22,10 +20,6 @@ export function useTaskOverview(request: TaskListRequest) {
   );
 }
 
-export function useTaskDetail(taskId: string) {
-  return useAccountQuery(["tasks", "detail", taskId], (context) => getTaskDetail(context, taskId));
-}
-
 export function useTaskSummaries(taskIds: readonly string[]) {
   return useAccountQuery(
     ["tasks", "summaries", taskIds],
@@ -39,14 +33,6 @@ export function useTaskSearch(search: TaskSearch) {
     shouldKeepPreviousData: true,
     gcTime: 0,
   });
-}
-
-export function useOccurrences(taskId: string, rowLimit: number) {
-  return useAccountQuery(
-    ["tasks", "occurrences", taskId, rowLimit],
-    (context) => listOccurrences(context, taskId, rowLimit),
-    { shouldKeepPreviousData: true },
-  );
 }
 
 export function useDeletedTasks(rowLimit: number) {

@@ -18,7 +18,12 @@ import { createTasksWithPhoto } from "../../services/capture/createTasksWithPhot
 import { runTransaction } from "../../services/database/transaction";
 import { undoAction } from "../../services/database/undo";
 import { commitDraft, storeDraft } from "../../services/editor/drafts";
-import { addLogEntry, deleteLogEntry, updateLogEntry } from "../../services/editor/logEntries";
+import {
+  addLogEntry,
+  deleteLogEntry,
+  setLogChecklistItem,
+  updateLogEntry,
+} from "../../services/editor/logEntries";
 import { createRelation, deleteRelation } from "../../services/editor/relations";
 import { deleteTag, renameTag } from "../../services/editor/tags";
 import { removeAttachment, setChecklistItem } from "../../services/editor/taskBody";
@@ -178,6 +183,10 @@ export const WRITE_ACTIONS = {
     prepare: ({ context, taskId }) => addLogEntry(context, taskId, LOG_ENTRY),
     write: ({ context }, { logEntryId }) =>
       updateLogEntry(context, logEntryId, { ...LOG_ENTRY, text: "Edited" }),
+  },
+  setLogChecklistItem: {
+    prepare: ({ context, taskId }) => addLogEntry(context, taskId, LOG_ENTRY),
+    write: ({ context }, { logEntryId }) => setLogChecklistItem(context, logEntryId, 0, true),
   },
   deleteLogEntry: {
     prepare: ({ context, taskId }) => addLogEntry(context, taskId, LOG_ENTRY),
