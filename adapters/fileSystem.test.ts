@@ -1,10 +1,10 @@
-import { Directory, File } from "expo-file-system";
+import { Directory, File, FileMode } from "expo-file-system";
 import { createFileSystemAdapter } from "./fileSystem";
 
 jest.mock("expo-file-system", () => ({
   File: jest.fn(),
   Directory: jest.fn(),
-  FileMode: { ReadOnly: "r" },
+  FileMode: { ReadOnly: "r", Append: "wa" },
   Paths: { document: { uri: "file:///documents/" }, cache: { uri: "file:///cache/" } },
 }));
 
@@ -12,16 +12,15 @@ const URI = "file:///documents/data/a";
 
 /** Makes the library return `file` for every URI. */
 function createFixture(fileFields = {}) {
-  const handle = { readBytes: jest.fn(), close: jest.fn() };
+  const handle = { readBytes: jest.fn(), writeBytes: jest.fn(), close: jest.fn() };
   const file = {
     exists: true,
     size: 10,
     parentDirectory: { create: jest.fn() },
     create: jest.fn(),
-    write: jest.fn(),
     copy: jest.fn(),
     delete: jest.fn(),
-    open: () => handle,
+    open: jest.fn(() => handle),
     ...fileFields,
   };
   File.mockImplementation(() => file);
@@ -62,7 +61,36 @@ test("appends without replacing the file", async () => {
 
   await adapter.appendFile(URI, "more");
 
-  expect(file.write).toHaveBeenCalledWith("more", { append: true });
+  expect(file.open).toHaveBeenCalledWith(FileMode.Append);
+  expect(file.create).not.toHaveBeenCalled();
+});
+
+test("writeFile replaces an existing file", async () => {
+  const { adapter, file } = createFixture();
+
+  await adapter.writeFile(URI, "text");
+
+  expect(file.create).toHaveBeenCalledWith({ overwrite: true });
+});
+
+describe.each(["writeFile", "appendFile"])("%s", (method) => {
+  test("writes text as UTF-8 through a file handle", async () => {
+    const { adapter, handle } = createFixture();
+
+    await adapter[method](URI, "周");
+
+    expect([...handle.writeBytes.mock.lastCall[0]]).toEqual([0xe5, 0x91, 0xa8]);
+  });
+
+  test("closes the handle after a failed write", async () => {
+    const { adapter, handle } = createFixture();
+    handle.writeBytes.mockImplementation(() => {
+      throw new Error("ENOSPC");
+    });
+
+    await expect(adapter[method](URI, new Uint8Array(1))).rejects.toThrow("ENOSPC");
+    expect(handle.close).toHaveBeenCalled();
+  });
 });
 
 test("limits a range to the end of the file", async () => {

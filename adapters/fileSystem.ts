@@ -23,6 +23,16 @@ function readRange(file: File, { offset, length }: ByteRange): Uint8Array {
   }
 }
 
+/** On a full disk, `File.write` crashes an append on iOS and can drop bytes silently on Android. */
+function appendContent(file: File, content: string | Uint8Array): void {
+  const handle = file.open(FileMode.Append);
+  try {
+    handle.writeBytes(typeof content === "string" ? new TextEncoder().encode(content) : content);
+  } finally {
+    handle.close();
+  }
+}
+
 function deleteEntry(entry: File | Directory): void {
   if (entry.exists) entry.delete();
 }
@@ -40,9 +50,9 @@ export function createFileSystemAdapter(): FileSystemAdapter {
     async writeFile(uri, content) {
       const file = prepareFile(uri);
       file.create({ overwrite: true });
-      file.write(content);
+      appendContent(file, content);
     },
-    appendFile: async (uri, content) => new File(uri).write(content, { append: true }),
+    appendFile: async (uri, content) => appendContent(new File(uri), content),
     copyFile: async (sourceUri, destinationUri) =>
       new File(sourceUri).copy(prepareFile(destinationUri), { overwrite: true }),
     deleteFile: async (uri) => deleteEntry(new File(uri)),
