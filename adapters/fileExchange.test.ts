@@ -1,4 +1,5 @@
 import { getDocumentAsync } from "expo-document-picker";
+import { File, Paths } from "expo-file-system";
 import { launchImageLibraryAsync } from "expo-image-picker";
 import { shareAsync } from "expo-sharing";
 import { fromByteArray, toByteArray } from "react-native-quick-base64";
@@ -16,6 +17,16 @@ jest.mock("react-native-quick-base64", () => ({
   toByteArray: jest.fn(),
 }));
 
+/** Makes the picker return a new file, at the path that it uses on the current platform. */
+function mockPickedFile() {
+  const file = Platform.select({
+    ios: new File("file:///tmp/app.daylace-Inbox/notes"),
+    android: new File(Paths.cache, "DocumentPicker", "notes"),
+  });
+  file.create({ intermediates: true, overwrite: true });
+  getDocumentAsync.mockResolvedValue({ assets: [{ uri: file.uri, name: "notes" }] });
+}
+
 test.each([
   ["pickFile", getDocumentAsync],
   ["pickImage", launchImageLibraryAsync],
@@ -25,7 +36,7 @@ test.each([
   expect(await fileExchangeAdapter[method]()).toBeNull();
 });
 
-test("asks for a cached copy of a file of any type", async () => {
+test("asks for a local copy of a file of any type", async () => {
   getDocumentAsync.mockResolvedValue({ assets: null });
 
   await fileExchangeAdapter.pickFile();
@@ -37,13 +48,21 @@ test("asks for a cached copy of a file of any type", async () => {
 });
 
 test("gives a file with no MIME type the generic one", async () => {
-  getDocumentAsync.mockResolvedValue({ assets: [{ uri: "file:///cache/1", name: "notes" }] });
+  mockPickedFile();
 
-  expect(await fileExchangeAdapter.pickFile()).toEqual({
-    uri: "file:///cache/1",
+  expect(await fileExchangeAdapter.pickFile()).toMatchObject({
     fileName: "notes",
     mime: "application/octet-stream",
   });
+});
+
+test("returns a file in the cache, which outlasts iOS's inbox", async () => {
+  mockPickedFile();
+
+  const { uri } = await fileExchangeAdapter.pickFile();
+
+  expect(uri).toBe(`${Paths.cache.uri}DocumentPicker/notes`);
+  expect(new File(uri).exists).toBe(true);
 });
 
 test("asks for images in a compatible format", async () => {
