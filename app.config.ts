@@ -8,12 +8,15 @@ import {
   CHINESE_USAGE_TEXTS,
   ENGLISH_USAGE_TEXTS,
 } from "./plugins/permissions";
+import { withAndroidAccentColor } from "./plugins/withAndroidAccentColor";
 import { withExactAlarms } from "./plugins/withExactAlarms";
 import { withoutAndroidBackup } from "./plugins/withoutAndroidBackup";
 import { withoutGoogleServices } from "./plugins/withoutGoogleServices";
 import { withoutPushRegistration } from "./plugins/withoutPushRegistration";
 
 const APPLICATION_ID = "app.daylace";
+
+const HTTP_EXCEPTION = { NSIncludesSubdomains: true, NSExceptionAllowsInsecureHTTPLoads: true };
 
 const fontDefinitions = Object.entries(FONT_FILES).map(([weight, modulePath]) => ({
   path: `./node_modules/${modulePath}`,
@@ -35,7 +38,12 @@ const config: ExpoConfig = {
     supportsTablet: true,
     infoPlist: {
       ...ENGLISH_USAGE_TEXTS,
-      NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true },
+      NSAppTransportSecurity: {
+        NSAllowsArbitraryLoads: false,
+        NSAllowsLocalNetworking: true,
+        // The local domains that `isLocalHost` accepts and `NSAllowsLocalNetworking` omits.
+        NSExceptionDomains: { lan: HTTP_EXCEPTION, "home.arpa": HTTP_EXCEPTION },
+      },
     },
   },
   android: {
@@ -81,6 +89,12 @@ const config: ExpoConfig = {
 };
 
 // Mods run in the reverse order of their registration, so these see what the plugins above add.
-export default withExactAlarms(
-  withoutGoogleServices(withoutPushRegistration(withoutAndroidBackup(config))),
-);
+const LOCAL_PLUGINS = [
+  withoutAndroidBackup,
+  withoutPushRegistration,
+  withoutGoogleServices,
+  withExactAlarms,
+  withAndroidAccentColor,
+];
+
+export default LOCAL_PLUGINS.reduce((result, applyPlugin) => applyPlugin(result), config);

@@ -1,5 +1,12 @@
 import NativeNetInfo from "@react-native-community/netinfo/lib/commonjs/internal/nativeInterface";
+import { Platform } from "react-native";
 import { createNetworkAdapter } from "./network";
+
+const mockDisableHttpCache = jest.fn();
+
+jest.mock("expo", () => ({
+  requireNativeModule: () => ({ disableHttpCache: mockDisableHttpCache }),
+}));
 
 // Only the native module is replaced, so the library's own reachability code runs.
 jest.mock("@react-native-community/netinfo/lib/commonjs/internal/nativeInterface", () => ({
@@ -9,6 +16,7 @@ jest.mock("@react-native-community/netinfo/lib/commonjs/internal/nativeInterface
 }));
 
 beforeEach(() => {
+  mockDisableHttpCache.mockClear();
   globalThis.fetch = jest.fn(async () => ({ status: 204 }));
 });
 
@@ -20,6 +28,12 @@ test.each([
   NativeNetInfo.getCurrentState.mockResolvedValue(state);
 
   expect(await createNetworkAdapter().isOffline()).toBe(expected);
+});
+
+test("disables the HTTP cache on iOS only", () => {
+  createNetworkAdapter();
+
+  expect(mockDisableHttpCache).toHaveBeenCalledTimes(Platform.OS === "ios" ? 1 : 0);
 });
 
 test("sends no reachability probe", async () => {

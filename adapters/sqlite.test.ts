@@ -8,7 +8,7 @@ const nativeDatabase = { getAllAsync: jest.fn(), closeAsync: jest.fn() };
 jest.mock("expo-sqlite", () => ({ openDatabaseAsync: jest.fn() }));
 jest.mock("expo", () => ({
   ...jest.requireActual("expo"),
-  requireNativeModule: () => ({ excludeDocumentDirectories: mockExcludeDirectories }),
+  requireNativeModule: () => ({ excludeDirectoriesFromBackup: mockExcludeDirectories }),
 }));
 
 beforeEach(() => {

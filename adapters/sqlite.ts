@@ -1,22 +1,17 @@
-import { requireNativeModule } from "expo";
 import { Platform } from "react-native";
 import type { SqliteAdapter } from "../types/adapters";
 import { DATA_DIRECTORY_NAME } from "./fileSystem";
 import { openSqliteConnection } from "./sqliteConnection";
+import { getStoragePrivacyModule } from "./storagePrivacy";
 
 /** expo-sqlite's directory in the app's documents. */
 const SQLITE_DIRECTORY_NAME = "SQLite";
 
-/** Implemented in `modules/backup-exclusion`. Android's backups are turned off in its manifest. */
-interface BackupExclusionModule {
-  excludeDocumentDirectories(directoryNames: string[]): Promise<void>;
-}
-
 export const sqliteAdapter: SqliteAdapter = {
   async openConnection() {
+    // Android's backups are turned off in its manifest.
     if (Platform.OS === "ios") {
-      const backupExclusion = requireNativeModule<BackupExclusionModule>("BackupExclusion");
-      await backupExclusion.excludeDocumentDirectories([
+      await getStoragePrivacyModule().excludeDirectoriesFromBackup([
         SQLITE_DIRECTORY_NAME,
         DATA_DIRECTORY_NAME,
       ]);

@@ -3,6 +3,7 @@ import { execFileSync } from "node:child_process";
 import { cpSync, existsSync, mkdtempSync, readFileSync, rmSync, symlinkSync } from "node:fs";
 import { tmpdir } from "node:os";
 import path from "node:path";
+import { COLORS } from "../../constants/design/tokens";
 
 // Generates the native projects, offline and in a temporary copy, and reads what a build would use.
 
@@ -174,6 +175,18 @@ describe("Android", () => {
     expect(manifest.application[0].$["android:usesCleartextTraffic"]).toBe("true");
   });
 
+  test.each([
+    ["values", COLORS.light.accent],
+    ["values-night", COLORS.dark.accent],
+  ])("native controls take their accent color from %s", (directoryName, expectedColor) => {
+    expect(readProjectFile("android/app/src/main/res/values/styles.xml")).toContain(
+      '<item name="colorAccent">@color/colorAccent</item>',
+    );
+    expect(readProjectFile(`android/app/src/main/res/${directoryName}/colors.xml`)).toContain(
+      `<color name="colorAccent">${expectedColor}</color>`,
+    );
+  });
+
   test("ML Kit is linked", () => {
     expect(Object.keys(runAutolinking("react-native-config", "android").dependencies)).toContain(
       ML_KIT_PACKAGE,
@@ -205,6 +218,13 @@ describe("iOS", () => {
     expect(infoPlist).toMatch(/NSAllowsLocalNetworking<\/key>\s*<true/);
   });
 
+  test.each(["lan", "home.arpa"])("HTTP is allowed for names under .%s", (domain) => {
+    expect(readProjectFile("ios/Daylace/Info.plist").replace(/\s/g, "")).toContain(
+      `<key>${domain}</key><dict><key>NSIncludesSubdomains</key><true/>` +
+        "<key>NSExceptionAllowsInsecureHTTPLoads</key><true/></dict>",
+    );
+  });
+
   test("the app has no entitlement, such as aps-environment", () => {
     expect(readProjectFile("ios/Daylace/Daylace.entitlements")).not.toContain("<key>");
   });
@@ -221,7 +241,7 @@ describe("iOS", () => {
     );
   });
 
-  test.each(["BackupExclusion", "OnDeviceRecognition"])(
+  test.each(["StoragePrivacy", "OnDeviceRecognition"])(
     "the local module %s is linked",
     (podName) => {
       const pods = runAutolinking("resolve", "apple").modules.flatMap((module) => module.pods);
