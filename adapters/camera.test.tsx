@@ -26,13 +26,20 @@ test.each([true, false])("returns %s when that is the permission's state", async
   expect(await cameraAdapter.requestPermission()).toBe(granted);
 });
 
-test("opens the back camera for pictures, and passes on its events", () => {
-  const { onReady, onError } = renderPreview();
+test("opens the back camera for pictures", () => {
+  renderPreview();
 
   expect(screen.UNSAFE_getByType(CameraView).props).toMatchObject({
     facing: "back",
     mode: "picture",
     enableTorch: true,
+  });
+});
+
+test("passes on the camera's events", () => {
+  const { onReady, onError } = renderPreview();
+
+  expect(screen.UNSAFE_getByType(CameraView).props).toMatchObject({
     onCameraReady: onReady,
     onMountError: onError,
   });

@@ -27,9 +27,7 @@ export function FinishedFocusCard({ task, durationSeconds, isLogged }: FinishedF
     const text = t("focus.finished.logText", { minutes: Math.round(durationSeconds / 60) });
     return runAction(
       (context) => addLogEntry(context, task.id, { type: "progress", text, links: [] }),
-      {
-        successMessage: t("focus.finished.loggedToast"),
-      },
+      { successMessage: t("focus.finished.loggedToast") },
     );
   }
 
@@ -56,7 +54,7 @@ export function FinishedFocusCard({ task, durationSeconds, isLogged }: FinishedF
         <Button
           isCompact
           icon={Check}
-          label={t("tasks.actions.complete")}
+          label={t("focus.finished.completeTask")}
           onPress={() => toggleDone(task)}
           style={layout.grow}
         />

@@ -48,6 +48,7 @@ export function FocusChart({
     Gesture.Pan()
       .runOnJS(true)
       .activeOffsetX([-DRAG_THRESHOLD, DRAG_THRESHOLD])
+      .failOffsetY([-DRAG_THRESHOLD, DRAG_THRESHOLD])
       .onUpdate(selectAtPoint),
     Gesture.Tap().runOnJS(true).maxDistance(DRAG_THRESHOLD).onStart(selectAtPoint),
   );
@@ -70,7 +71,7 @@ export function FocusChart({
   }
 
   return (
-    <GestureDetector gesture={gesture}>
+    <GestureDetector gesture={gesture} touchAction="pan-y">
       <View
         accessible
         role="slider"

@@ -30,10 +30,10 @@ export const focus = {
     pickerTitle: "Focus on",
     orderHint: "Tasks that are ready to start come first",
     alreadyDone: "That task is already done. Pick an open one.",
-    unlinkHint: "Untick the task to focus without one",
+    unlinkHint: "Tap the linked task to focus without one",
   },
   endEarly: {
-    title: "End this focus early?",
+    title: "End this session early?",
     message_one: "The minute so far won’t count toward your totals.",
     message_other: "The {{count}} minutes so far won’t count toward your totals.",
     stop: "Stop focus",
@@ -41,7 +41,7 @@ export const focus = {
     cancel: "Keep going",
   },
   switchTask: {
-    title: "A focus is already under way",
+    title: "A session is already under way",
     message: "The timer will carry on, and this session will count toward “{{title}}”.",
     confirm: "Switch to this task",
   },
@@ -49,6 +49,7 @@ export const focus = {
     title: "Focus complete",
     message: "{{duration}} on “{{title}}”",
     log: "Log progress",
+    completeTask: "Mark done",
     logged: "Logged",
     loggedToast: "Added to the task’s log",
     logText: "Worked on this for {{minutes}} minutes",
@@ -63,7 +64,7 @@ export const focus = {
     dayCount_one: "{{count}} day",
     dayCount_other: "{{count}} days",
     chart: "Focus time in the last 30 days",
-    emptyChart: "Finish a focus to start your chart",
+    emptyChart: "Finish a session to start your chart",
     noFocus: "No focus",
   },
   history: {
@@ -77,7 +78,7 @@ export const focus = {
     title: "Focus timer",
     action: "Timer settings",
     lengths: "Lengths in minutes",
-    note: "A long break follows every fourth focus. A focus or break that has already started keeps its length.",
+    note: "A long break follows every fourth session. A session or break that has already started keeps its length.",
     reset: "Restore the defaults",
   },
 };

@@ -20,7 +20,7 @@ export const notifications = {
     titleWithTask: "Focus complete: {{title}}",
     body: "Your {{minutes}}-minute break has started.",
   },
-  breakEnd: { title: "Break is over", body: "Start the next focus when you’re ready." },
+  breakEnd: { title: "Break is over", body: "Start the next session when you’re ready." },
   actions: { complete: "Complete", snooze: `Snooze ${SNOOZE_MINUTES} min` },
   responses: {
     snoozed: `You’ll be reminded again in ${SNOOZE_MINUTES} minutes`,
@@ -30,13 +30,13 @@ export const notifications = {
   kindsTitle: "Notify me about",
   kinds: {
     reminder: { title: "Task reminders", summary: "For tasks that have a due time" },
-    timer: { title: "Focus timer", summary: "When a focus or a break ends" },
+    timer: { title: "Focus timer", summary: "When a session or a break ends" },
     ready: { title: "Ready to start", summary: "When a task has nothing left to wait for" },
   },
   permission: {
     granted: {
       title: "Notifications are on",
-      message: "Sounds and banners are set on your phone.",
+      message: "You can change sounds and banners in your phone’s settings.",
       action: "Open system settings",
     },
     requestable: {

@@ -4,12 +4,12 @@ export const focus: Translation<Messages["focus"]> = {
   title: "专注",
   phases: { focus: "专注", shortBreak: "短休息", longBreak: "长休息" },
   paused: "已暂停",
-  openTimer: "查看计时",
+  openTimer: "打开计时器",
   tabLabels: { running: "专注，正在计时", paused: "专注，计时已暂停" },
   nextPhase: {
-    focus: "接下来是第 {{sessionNumber}}/{{sessionCount}} 轮",
-    shortBreak: "第 {{sessionNumber}}/{{sessionCount}} 轮",
-    longBreak: "第 {{sessionNumber}}/{{sessionCount}} 轮 · 之后是长休息",
+    focus: "接下来是第 {{sessionNumber}} 轮，共 {{sessionCount}} 轮",
+    shortBreak: "第 {{sessionNumber}} 轮，共 {{sessionCount}} 轮",
+    longBreak: "第 {{sessionNumber}} 轮，共 {{sessionCount}} 轮 · 之后长休息",
   },
   sessionCount_other: "专注 {{count}} 次",
   duration: {
@@ -31,7 +31,7 @@ export const focus: Translation<Messages["focus"]> = {
     pickerTitle: "专注于",
     orderHint: "可以开始的任务排在前面",
     alreadyDone: "该任务已完成，请选择未完成的任务。",
-    unlinkHint: "取消勾选即可不关联任务",
+    unlinkHint: "再次点按已关联的任务即可取消关联",
   },
   endEarly: {
     title: "提前结束这次专注？",
@@ -47,8 +47,9 @@ export const focus: Translation<Messages["focus"]> = {
   },
   finished: {
     title: "专注完成",
-    message: "在“{{title}}”上专注了 {{duration}}",
+    message: "在“{{title}}”上专注了{{duration}}",
     log: "记录进展",
+    completeTask: "完成任务",
     logged: "已记录",
     loggedToast: "已写入任务日志",
     logText: "专注推进了 {{minutes}} 分钟",

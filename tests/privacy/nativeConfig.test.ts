@@ -149,13 +149,16 @@ describe("Android", () => {
     expect(listRemovedNames(manifest.application[0].service)).toContain(serviceName);
   });
 
-  test("the barcode scanner is neither built nor downloaded", () => {
+  test("the barcode scanner is not built", () => {
     expect(readProjectFile("android/gradle.properties")).toContain(
       "expo.camera.barcode-scanner-enabled=false",
     );
     expect(runAutolinking("resolve", "android").configuration.buildFromSource).toContain(
       "expo-camera",
     );
+  });
+
+  test("the barcode scanner is not downloaded", () => {
     expect(listRemovedNames(manifest.application[0]["meta-data"])).toContain(
       "com.google.mlkit.vision.DEPENDENCIES",
     );

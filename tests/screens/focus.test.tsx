@@ -75,6 +75,11 @@ test("asks before a stop discards minutes", async () => {
   expect(
     screen.getByText("The 10 minutes so far won’t count toward your totals."),
   ).toBeOnTheScreen();
+});
+
+test("is idle after a confirmed stop", async () => {
+  await openAppDuringFocus(10);
+  await pressButton("Stop");
   await pressButton("Stop focus");
   expect(screen.getByRole("button", { name: "Start focus" })).toBeOnTheScreen();
 });
@@ -90,7 +95,7 @@ test("lists ready tasks before blocked ones in the picker", async () => {
 
 test("completes the task in one tap after a focus", async () => {
   const { context, taskId } = await openAppDuringFocus(26);
-  await pressButton("Complete");
+  await pressButton("Mark done");
   expect((await getTask(context, taskId)).isDone).toBe(true);
 });
 
@@ -98,6 +103,11 @@ test("adds a log entry in one tap after a focus", async () => {
   const { context, taskId } = await openAppDuringFocus(26);
   await pressButton("Log progress");
   expect((await dumpAccount(context)).logEntries).toMatchObject([{ taskId, type: "progress" }]);
+});
+
+test("disables the log button once the focus is logged", async () => {
+  await openAppDuringFocus(26);
+  await pressButton("Log progress");
   expect(screen.getByRole("button", { name: "Logged" })).toBeDisabled();
 });
 
@@ -115,4 +125,21 @@ test("uses the focus length from Settings", async () => {
   await pressButton("Back");
   await pressControl("tab", "Focus");
   expect(screen.getByRole("timer")).toHaveTextContent("Focus30:00");
+});
+
+test("starts a focus from Task detail", async () => {
+  const device = await createSignedInDevice();
+  await renderApp(device, `/task/${await addTask(device.context, "Read")}`);
+  await pressButton("Start focus");
+  expect(await screen.findByRole("button", { name: "Linked task: Read" })).toBeOnTheScreen();
+  expect(screen.getByRole("button", { name: "Pause" })).toBeOnTheScreen();
+});
+
+test("asks before it moves a running focus to another task", async () => {
+  const device = await createSignedInDevice();
+  await runTimerCommand(device.context, { type: "start", taskId: null });
+  await renderApp(device, `/task/${await addTask(device.context, "Read")}`);
+  await pressButton("Start focus");
+  await pressButton("Switch to this task");
+  expect(await screen.findByRole("button", { name: "Linked task: Read" })).toBeOnTheScreen();
 });

@@ -64,12 +64,18 @@ describe("scheduling", () => {
     expect(device.notifications.scheduled[0].content.body).toMatch(/^今天/);
   });
 
-  test("schedules on returning from the system settings with the permission", async () => {
+  test("links to the system settings while the permission is refused", async () => {
     const device = await createDeviceWithReminder();
     device.notifications.isPermissionGranted = false;
     await renderApp(device, "/settings/notifications");
     await pressButton("Open system settings");
     expect(device.system.calls).toContainEqual({ method: "openSettings" });
+  });
+
+  test("schedules on returning from the system settings with the permission", async () => {
+    const device = await createDeviceWithReminder();
+    device.notifications.isPermissionGranted = false;
+    await renderApp(device, "/settings/notifications");
 
     device.notifications.isPermissionGranted = true;
     await changeAppState("active");
@@ -104,6 +110,17 @@ describe("responses", () => {
     expect(screen.queryByText("Dentist")).not.toBeOnTheScreen();
     await submitPassword();
     expect(await screen.findByRole("heading", { name: "Dentist" })).toBeOnTheScreen();
+  });
+
+  test("drops a response whose account signs in after the timeout", async () => {
+    const device = await createDeviceWithReminder();
+    await signOut(device.context);
+    await renderApp(device);
+    await respondToFirstNotification(device, "complete");
+    device.clock.advanceMinutes(11);
+    await submitPassword();
+    await screen.findByRole("heading", { name: "Tasks" });
+    expect((await getTask(device.context, device.taskId)).isDone).toBe(false);
   });
 
   test("does not complete the task when another account signs in", async () => {
