@@ -19,10 +19,12 @@ export function RootLayout() {
   const [attemptCount, setAttemptCount] = useState(0);
 
   useEffect(() => {
-    void startApp(adapters)
-      .then(setStartup, (error: unknown) => setStartup({ error }))
-      .finally(hideSplashScreen);
+    void startApp(adapters).then(setStartup, (error: unknown) => setStartup({ error }));
   }, [adapters, attemptCount]);
+
+  useEffect(() => {
+    if (startup) hideSplashScreen();
+  }, [startup]);
 
   // The splash screen is still showing.
   if (!startup) return null;
