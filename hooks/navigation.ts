@@ -18,3 +18,9 @@ export function openTaskEditor(taskId: string): void {
 export function openNewTaskEditor(fields: Partial<TaskInput> = {}): void {
   router.navigate({ pathname: "/task/edit", params: { fields: JSON.stringify(fields) } });
 }
+
+/** Closes the screens above the tabs. `navigate` alone would push a second set of tabs over them. */
+export function openTab(pathname: "/" | "/focus"): void {
+  if (router.canDismiss()) router.dismissTo(pathname);
+  else router.navigate(pathname);
+}

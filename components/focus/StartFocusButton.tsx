@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 import { useFeedback } from "../../contexts/FeedbackContext";
 import { useFocusTimer } from "../../hooks/focus/focusQueries";
 import { useTimerCommands } from "../../hooks/focus/useTimerCommands";
-import { openTab } from "../../hooks/openTab";
+import { openTab } from "../../hooks/navigation";
 import { isFocusInProgress } from "../../lib/focus/timer";
 import type { TaskSummary } from "../../types/tasks";
 import { Button } from "../ui/Button";

@@ -7,8 +7,7 @@ import { findTaskDueOn } from "../../services/notifications/reminderActions";
 import { getTask } from "../../services/tasks/getTask";
 import type { NotificationResponse } from "../../types/adapters/notifications";
 import type { CalendarDate } from "../../types/dates";
-import { openTask } from "../navigation";
-import { openTab } from "../openTab";
+import { openTask, openTab } from "../navigation";
 import { useTaskCompletion } from "../tasks/useTaskCompletion";
 
 /** Returns the function that carries out a response for the signed-in account. */
