@@ -9,8 +9,6 @@ export interface ColumnDefinition {
 /** A validated row, with its derived columns and without `accountId`. */
 export type BackupRow = Record<string, unknown>;
 
-export type RowsByTable = Map<string, BackupRow[]>;
-
 /** `fraction` runs from 0 to 1. The operation waits for the listener, and stops if it throws. */
 export type ProgressListener = (fraction: number) => void | Promise<void>;
 

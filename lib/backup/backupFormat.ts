@@ -7,6 +7,8 @@ import { instantSchema } from "./columnSchemas";
 // docs/backup-format.md describes the file.
 
 export const BACKUP_FORMAT = "daylace-backup";
+/** Closes the `records` array and the document. */
+export const DOCUMENT_END = "]}";
 
 const versionSchema = z.object({ format: z.literal(BACKUP_FORMAT), version: z.int().min(1) });
 const headerSchema = versionSchema.extend({

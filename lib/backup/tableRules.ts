@@ -109,7 +109,7 @@ export function createRowParser(
     const schema = columnSchemas?.[column.name] ?? getColumnSchema(column);
     return [column.name, column.isNullable ? schema.nullable() : schema] as const;
   });
-  const rowSchema = z.object(Object.fromEntries(schemaEntries));
+  const rowSchema = z.compile(z.object(Object.fromEntries(schemaEntries)));
 
   return function parseRow(value: unknown): BackupRow {
     const row = rowSchema.parse(value);

@@ -12,7 +12,7 @@ import { listStoredPaths } from "../attachments/attachmentFiles";
 import { getAccountCacheUri } from "../attachments/cacheDirectory";
 import { getCurrentInstant, type ServiceContext } from "../context";
 import { runTransaction } from "../database/transaction";
-import { createBackupWriter, type BackupWriter } from "./backupFile";
+import { createBackupWriter, type BackupWriter } from "./createBackupWriter";
 import { listRecordExpressions } from "./tableRecords";
 
 /** A multiple of 3, so that only a file's last chunk has base64 padding. */

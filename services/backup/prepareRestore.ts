@@ -1,44 +1,47 @@
-import { assertAcyclic, summarizeBackup } from "../../lib/backup/backupRows";
-import type { BackupSummary, ProgressListener, RowsByTable } from "../../types/backup";
+import type { BackupSummary, ProgressListener } from "../../types/backup";
 import { sweepAfterCommit } from "../attachments/attachmentFiles";
 import type { ServiceContext } from "../context";
-import { openBackupFile } from "./backupFile";
 import { createFileExtractor } from "./createFileExtractor";
-import { checkConstraints } from "./restoreRows";
-import { createRowCollector } from "./tableRecords";
+import { assertAcyclic, countStagedRows } from "./inspectStagedRows";
+import { openBackupFile } from "./openBackupFile";
+import { stageRecords } from "./stageRecords";
+import { discardStagingDatabase } from "./stagingDatabase";
 
 export interface PreparedRestore {
   summary: BackupSummary;
-  rowsByTable: RowsByTable;
+  /** The staging database that holds the rows. The next `prepareRestore` replaces it. */
+  stagingName: string;
   /** The extracted files. No stored row refers to them yet, so any sweep deletes them. */
   fileUris: string[];
 }
 
 async function readBackup(context: ServiceContext, uri: string, onProgress?: ProgressListener) {
   const { header, visitRecords } = await openBackupFile(context.adapters.fileSystem, uri);
+  const { version, createdAt, username } = header;
   const files = createFileExtractor(context);
-  const { rowsByTable, addRecord } = await createRowCollector(
-    context.database,
-    header.version,
-    files.mapPath,
-  );
 
-  await visitRecords(async (record, fraction) => {
-    if (record.type === "table") addRecord(record);
-    else if (record.type === "file") await files.startFile(record.path, record.sizeBytes);
-    else await files.appendChunk(record.base64);
-    await onProgress?.(fraction);
+  const stagingName = await stageRecords(context, {
+    version,
+    mapPath: files.mapPath,
+    visitTableRecords: (_context, visitTableRecord) =>
+      visitRecords(async (record, fraction) => {
+        if (record.type === "table") await visitTableRecord(record);
+        else if (record.type === "file") await files.startFile(record.path, record.sizeBytes);
+        else await files.appendChunk(record.base64);
+        await onProgress?.(fraction);
+      }),
   });
   files.assertAllFilesComplete();
-  assertAcyclic(rowsByTable);
-  await checkConstraints(context, rowsByTable);
+  await assertAcyclic(context, stagingName);
+  const summary = { createdAt, username, ...(await countStagedRows(context, stagingName)) };
   await onProgress?.(1);
-  return { summary: summarizeBackup(header, rowsByTable), rowsByTable, fileUris: files.fileUris };
+  return { summary, stagingName, fileUris: files.fileUris };
 }
 
-/** Deletes the files that `prepareRestore` extracted. */
-export function discardPreparedRestore(context: ServiceContext): Promise<void> {
-  return sweepAfterCommit(context);
+/** Deletes the staged rows, and the extracted files that no stored row refers to. */
+export async function discardPreparedRestore(context: ServiceContext): Promise<void> {
+  await discardStagingDatabase(context);
+  await sweepAfterCommit(context);
 }
 
 /**

@@ -1,36 +1,48 @@
 import { AppError } from "../../lib/AppError";
-import type { RowsByTable } from "../../types/backup";
-import { sweepAfterCommit } from "../attachments/attachmentFiles";
 import type { ServiceContext } from "../context";
 import { runTransaction } from "../database/transaction";
 import { discardUndoStep } from "../database/undo";
 import { recordUnsavedChange } from "./backupStatus";
-import { deleteAccountContent } from "./backupTables";
-import type { PreparedRestore } from "./prepareRestore";
-import { loadRestoreCopyRows, storeRestoreCopy } from "./restoreCopy";
-import { insertBackupRows } from "./restoreRows";
+import { discardPreparedRestore, type PreparedRestore } from "./prepareRestore";
+import { replaceAccountRows } from "./replaceAccountRows";
+import { stageRestoreCopy, storeRestoreCopy } from "./restoreCopy";
+import { listStagingNames } from "./stagingDatabase";
 
-async function replaceAccountContent(context: ServiceContext, rowsByTable: RowsByTable) {
-  await runTransaction(context, async (context) => {
+function commitStagedRows(context: ServiceContext, stagingName: string): Promise<void> {
+  return runTransaction(context, async (context) => {
     await discardUndoStep(context);
     await storeRestoreCopy(context);
-    await deleteAccountContent(context);
-    await insertBackupRows(context, rowsByTable);
+    await replaceAccountRows(context, stagingName);
     await recordUnsavedChange(context);
   });
-  await sweepAfterCommit(context);
 }
 
-/** Replaces the account's data in one transaction, which also stores the restore copy. */
-export async function restoreBackup(context: ServiceContext, prepared: PreparedRestore) {
+async function assertStillPrepared(context: ServiceContext, prepared: PreparedRestore) {
+  if (!(await listStagingNames(context)).includes(prepared.stagingName)) {
+    const message = `Staging database ${prepared.stagingName} no longer exists`;
+    throw new AppError("backup.errors.interrupted", message);
+  }
   for (const uri of prepared.fileUris) {
     if ((await context.adapters.fileSystem.getFileSize(uri)) !== null) continue;
     throw new AppError("backup.errors.interrupted", `Extracted file ${uri} no longer exists`);
   }
-  await replaceAccountContent(context, prepared.rowsByTable);
+}
+
+/**
+ * Replaces the account's data in one transaction, which also stores the restore copy.
+ * After a failed write, `prepared` can be used again.
+ */
+export async function restoreBackup(context: ServiceContext, prepared: PreparedRestore) {
+  await assertStillPrepared(context, prepared);
+  await commitStagedRows(context, prepared.stagingName);
+  await discardPreparedRestore(context);
 }
 
 /** Swaps the account's data with the restore copy, so work done since the restore is kept too. */
 export async function undoRestore(context: ServiceContext): Promise<void> {
-  await replaceAccountContent(context, await loadRestoreCopyRows(context));
+  try {
+    await commitStagedRows(context, await stageRestoreCopy(context));
+  } finally {
+    await discardPreparedRestore(context);
+  }
 }

@@ -2,11 +2,11 @@ import { subDays } from "date-fns/subDays";
 import { RESTORE_COPY_RETENTION_DAYS } from "../../constants/backup";
 import { AppError } from "../../lib/AppError";
 import { BACKUP_VERSION, type TableRecord } from "../../lib/backup/backupFormat";
-import type { RowsByTable } from "../../types/backup";
 import { countActiveTasks, sumAttachmentBytes } from "../accounts/accountUsage";
 import { listStoredPaths, sweepAfterCommit } from "../attachments/attachmentFiles";
 import { getCurrentInstant, type DeviceContext, type ServiceContext } from "../context";
-import { createRowCollector, listRecordExpressions } from "./tableRecords";
+import { stageRecords } from "./stageRecords";
+import { listRecordExpressions } from "./tableRecords";
 
 // The restore copy holds the rows that the last restore replaced, as a backup's table records.
 // Its attachment files stay where they are, and `filePaths` keeps the sweep from deleting them.
@@ -49,22 +49,31 @@ export async function storeRestoreCopy(context: ServiceContext): Promise<void> {
   }
 }
 
-export async function loadRestoreCopyRows(context: ServiceContext): Promise<RowsByTable> {
-  const { database, accountId } = context;
+async function loadCopyRecord({ database, accountId }: ServiceContext, recordIndex: number) {
+  const { content } = await database
+    .selectFrom("restoreCopyRecords")
+    .select("content")
+    .where((builder) => builder.and({ accountId, recordIndex }))
+    .executeTakeFirstOrThrow();
+  return JSON.parse(content) as TableRecord;
+}
+
+/** Returns the name of a new staging database with the rows of the restore copy. */
+export async function stageRestoreCopy(context: ServiceContext): Promise<string> {
   const copy = await getRestoreCopy(context);
   if (!copy) {
-    throw new AppError("common.errors.undoExpired", `Account ${accountId} has no restore copy`);
+    const message = `Account ${context.accountId} has no restore copy`;
+    throw new AppError("common.errors.undoExpired", message);
   }
-  const collector = await createRowCollector(database, copy.version, (path) => path);
-  for (let recordIndex = 0; recordIndex < copy.recordCount; recordIndex++) {
-    const { content } = await database
-      .selectFrom("restoreCopyRecords")
-      .select("content")
-      .where((builder) => builder.and({ accountId, recordIndex }))
-      .executeTakeFirstOrThrow();
-    collector.addRecord(JSON.parse(content) as TableRecord);
-  }
-  return collector.rowsByTable;
+  return stageRecords(context, {
+    version: copy.version,
+    mapPath: (path) => path,
+    async visitTableRecords(context, visitRecord) {
+      for (let recordIndex = 0; recordIndex < copy.recordCount; recordIndex++) {
+        await visitRecord(await loadCopyRecord(context, recordIndex));
+      }
+    },
+  });
 }
 
 export async function deleteRestoreCopy(context: ServiceContext): Promise<void> {

@@ -1,13 +1,6 @@
 import { sql, type RawBuilder } from "kysely";
-import {
-  createInvalidBackupError,
-  parseBackupPart,
-  upgradeTableRecord,
-  type TableRecord,
-} from "../../lib/backup/backupFormat";
-import { createRowParser, type PathMapper } from "../../lib/backup/tableRules";
-import type { ColumnDefinition, RowsByTable } from "../../types/backup";
-import type { Database, ServiceContext } from "../context";
+import type { ColumnDefinition } from "../../types/backup";
+import type { ServiceContext } from "../context";
 import { toSqlList } from "../database/statements";
 import { BACKUP_TABLE_NAMES, listBackupColumns, type BackupTableName } from "./backupTables";
 
@@ -46,25 +39,4 @@ export async function listRecordExpressions(context: ServiceContext) {
     }
   }
   return expressions;
-}
-
-/** Upgrades and validates table records, and gathers their rows in `rowsByTable`. */
-export async function createRowCollector(database: Database, version: number, mapPath: PathMapper) {
-  const rowsByTable: RowsByTable = new Map();
-  const parserByTable = new Map<string, ReturnType<typeof createRowParser>>();
-  for (const tableName of BACKUP_TABLE_NAMES) {
-    const columns = await listBackupColumns(database, tableName);
-    parserByTable.set(tableName, createRowParser(tableName, columns, mapPath));
-    rowsByTable.set(tableName, []);
-  }
-
-  function addRecord(record: TableRecord): void {
-    for (const { name, rows } of upgradeTableRecord(record, version)) {
-      const parseRow = parserByTable.get(name);
-      if (!parseRow) throw createInvalidBackupError(`table ${name} is unknown`);
-      rowsByTable.get(name)?.push(...parseBackupPart(`a row of ${name}`, () => rows.map(parseRow)));
-    }
-  }
-
-  return { rowsByTable, addRecord };
 }
