@@ -1,4 +1,4 @@
-import { useState } from "react";
+import { useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useAccount } from "../../contexts/AccountContext";
 import { useFeedback } from "../../contexts/FeedbackContext";
@@ -22,6 +22,11 @@ export function useRestoreFlow(onFinish: () => void) {
   const { runOperation, ...fileCheck } = useFileOperation();
   const [prepared, setPrepared] = useState<PreparedRestore | null>(null);
   const [isReplacing, setIsReplacing] = useState(false);
+
+  // Covers Cancel, and a sign-out or a notification that closes the screen during the preview.
+  useEffect(() => {
+    if (prepared) return () => void discardPreparedRestore(serviceContext);
+  }, [prepared, serviceContext]);
 
   async function replaceData(write: (context: ServiceContext) => Promise<void>) {
     setIsReplacing(true);
@@ -52,8 +57,7 @@ export function useRestoreFlow(onFinish: () => void) {
       showToast({ message: t("backup.restore.done"), action });
     },
 
-    async cancelRestore() {
-      await discardPreparedRestore(serviceContext);
+    cancelRestore() {
       setPrepared(null);
       onFinish();
     },

@@ -9,6 +9,7 @@ import {
 import { createTestAccount, dumpAccount } from "../../tests/support/services";
 import { listAccounts } from "../accounts/accountRows";
 import { discardPreparedRestore, pickBackup } from "./prepareRestore";
+import { listStagingNames } from "./stagingDatabase";
 
 const NOT_RECOGNISED = { messageKey: "backup.errors.notRecognised" };
 const LARGE_PADDING = " ".repeat(MAX_WHOLE_PARSE_BYTES);
@@ -160,6 +161,16 @@ test("a discarded restore leaves neither the picked file nor its attachments", a
   await discardPreparedRestore(context);
 
   expect(findFilesWithText(rootDirectory, "report")).toEqual([]);
+});
+
+test("a refused backup leaves no staging database", async () => {
+  const { context } = await createSeededAccount();
+  const backup = JSON.parse(await createBackupText(context));
+  addParentCycle(backup);
+
+  await expectRefusal(context, JSON.stringify(backup));
+
+  expect(await listStagingNames(context)).toEqual([]);
 });
 
 test("a cancelled pick prepares nothing", async () => {

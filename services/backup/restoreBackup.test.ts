@@ -1,3 +1,4 @@
+import { sql } from "kysely";
 import { DEFAULT_PHASE_MINUTES } from "../../constants/focus";
 import { getKeyRef } from "../../lib/assistant/getKeyRef";
 import {
@@ -23,6 +24,7 @@ import { startApp } from "../startApp";
 import { countDeletedTasks, deleteTasks } from "../tasks/recycleBin";
 import { restoreBackup, undoRestore } from "./restoreBackup";
 import { deleteRestoreCopy } from "./restoreCopy";
+import { listStagingNames } from "./stagingDatabase";
 
 async function restoreEmptyBackup(context) {
   await restoreContent(context, await createBackupText((await createTestAccount()).context));
@@ -118,6 +120,35 @@ test("refuses a prepared restore whose files have been swept", async () => {
   await expect(restoreBackup(context, prepared)).rejects.toMatchObject({
     messageKey: "backup.errors.interrupted",
   });
+});
+
+test("refuses a prepared restore after another one was prepared", async () => {
+  const { context } = await createTestAccount();
+  const backupText = await createBackupText(context);
+  const firstPrepared = await prepareContent(context, backupText);
+  await prepareContent(context, backupText);
+
+  await expect(restoreBackup(context, firstPrepared)).rejects.toMatchObject({
+    messageKey: "backup.errors.interrupted",
+  });
+});
+
+test("leaves no staging database", async () => {
+  const { context } = await createTestAccount();
+
+  await restoreEmptyBackup(context);
+
+  expect(await listStagingNames(context)).toEqual([]);
+});
+
+test("leaves the size of the page cache as it was", async () => {
+  const { context } = await createTestAccount();
+  const getCacheSize = () => sql`pragma cache_size`.execute(context.database);
+  const expectedCacheSize = await getCacheSize();
+
+  await restoreEmptyBackup(context);
+
+  expect(await getCacheSize()).toEqual(expectedCacheSize);
 });
 
 test("an action from before the restore cannot be undone into the restored data", async () => {

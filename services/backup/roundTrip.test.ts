@@ -24,6 +24,11 @@ async function restoreOnNewPhone(backupText) {
   return dumpContent(context);
 }
 
+function reformatInEditor(backupText) {
+  const indentedText = JSON.stringify(JSON.parse(backupText), null, 2);
+  return `\uFEFF${indentedText.replaceAll("\n", "\r\n")}`;
+}
+
 async function addTaskWithFile(context, content) {
   const { fileExchange } = context.adapters;
   fileExchange.filesToPick.push({ fileName: "photo.jpg", mime: "image/jpeg", content });
@@ -76,6 +81,17 @@ test("a backup restores into a second account of the same phone", async () => {
   expect(await dumpContent(target.context)).toEqual(await dumpContent(context));
 });
 
+test("a subtask survives when its parent is in a later record", async () => {
+  const { context } = await createTestAccount();
+  const subtaskId = await addTask(context, "Subtask");
+  await seedGeneratedTasks(context, 300);
+  await addTask(context, "Parent", { subtaskIds: [subtaskId] });
+
+  expect(await restoreOnNewPhone(await createBackupText(context))).toEqual(
+    await dumpContent(context),
+  );
+});
+
 test("an empty account survives", async () => {
   const { context } = await createTestAccount();
 
@@ -116,14 +132,19 @@ test("a draft whose title is too long to save survives", async () => {
   );
 });
 
-test("a backup that is read line by line survives", async () => {
+test.each([
+  ["as it was written", (backupText) => backupText],
+  ["with indentation, a BOM and CRLF", reformatInEditor],
+  ["on one line", (backupText) => backupText.replaceAll("\n", "")],
+])("a backup that is too large to parse whole survives %s", async (_description, formatText) => {
   const { context } = await createSeededAccount();
   // Their three-byte characters span the boundaries between reads.
   for (let index = 0; index < 20; index++)
     await addTask(context, "长", { body: "汉".repeat(32_000) });
+  await addTask(context, "Like a record {", { body: '},\n{"type":"chunk"} {' });
   await addTaskWithFile(context, Buffer.alloc(MAX_ATTACHMENT_BYTES, "fbff00107e", "hex"));
 
-  const backupText = await createBackupText(context);
+  const backupText = formatText(await createBackupText(context));
 
   expect(backupText.length).toBeGreaterThan(MAX_WHOLE_PARSE_BYTES);
   expect(await restoreOnNewPhone(backupText)).toEqual(await dumpContent(context));
@@ -131,9 +152,8 @@ test("a backup that is read line by line survives", async () => {
 
 test("a backup that an editor indented and saved with a BOM and CRLF restores the same", async () => {
   const { context } = await createSeededAccount();
-  const indentedText = JSON.stringify(JSON.parse(await createBackupText(context)), null, 2);
 
-  expect(await restoreOnNewPhone(`\uFEFF${indentedText.replaceAll("\n", "\r\n")}`)).toEqual(
+  expect(await restoreOnNewPhone(reformatInEditor(await createBackupText(context)))).toEqual(
     await dumpContent(context),
   );
 });
