@@ -29,7 +29,7 @@ test.each([
   expect(splitTasks("abcde", { e: fields })).toEqual({ parts: ["ab", "cde"], brokenLinkCount: 0 });
 });
 
-test("parts a large group at a link in the body, not at a subtask", () => {
+test("splits a large group at a link in the body, not at a subtask", () => {
   const fieldsById = { b: { linkedIds: ["a"] }, c: { parentId: "a" }, d: { parentId: "b" } };
 
   expect(splitTasks("abcd", fieldsById)).toEqual({ parts: ["ac", "bd"], brokenLinkCount: 1 });

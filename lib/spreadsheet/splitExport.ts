@@ -20,7 +20,7 @@ function listDuplicatePairs(tasks: readonly ExportTask[]): IdPair[] {
   });
 }
 
-/** Returns, in ascending order, each index before which `taskIds` can be cut without parting a pair. */
+/** Returns, in ascending order, each index before which `taskIds` can be cut without splitting a pair. */
 function listCutIndexes(taskIds: readonly string[], pairs: readonly IdPair[]): number[] {
   const indexById = new Map(taskIds.map((taskId, index) => [taskId, index]));
   const lastPartnerIndexes = taskIds.map((_, index) => index);
@@ -38,7 +38,7 @@ function listCutIndexes(taskIds: readonly string[], pairs: readonly IdPair[]): n
 
 /**
  * Splits `tasks`, which refer only to each other, into parts of at most `maxTaskCount`, and keeps
- * connected tasks in one part. A larger group is parted at its weakest kind of connection.
+ * connected tasks in one part. A larger group is split at its weakest kind of connection.
  */
 export function splitExport(tasks: readonly ExportTask[], maxTaskCount: number) {
   if (tasks.length <= maxTaskCount) return { parts: [tasks], brokenLinkCount: 0 };

@@ -100,7 +100,10 @@ function buildRow(task: ExportTask, numberById: ReadonlyMap<string | null, numbe
 }
 
 /** Returns an .xlsx file. Tasks are numbered from 1, and references to other files are omitted. */
-export function writeWorkbook(tasks: readonly ExportTask[]): Uint8Array {
+export function writeWorkbook(
+  tasks: readonly ExportTask[],
+  { shouldCompress }: { shouldCompress: boolean },
+): Uint8Array {
   const numberById = new Map(tasks.map((task, index) => [task.id, index + 1]));
   const range = utils.encode_range({ r: 0, c: 0 }, { r: tasks.length, c: COLUMN_NAMES.length - 1 });
   const rows = [
@@ -114,7 +117,12 @@ export function writeWorkbook(tasks: readonly ExportTask[]): Uint8Array {
     "!autofilter": { ref: range },
     "!cols": Object.values(WIDTH_BY_COLUMN).map((width) => ({ wch: width })),
   };
-  // SheetJS unescapes a string twice on reading unless it is in the shared string table.
-  const options = { type: "array", bookType: "xlsx", bookSST: true, compression: true } as const;
-  return new Uint8Array(write(utils.book_new(sheet, "Tasks"), options) as ArrayBuffer);
+  return write(utils.book_new(sheet, "Tasks"), {
+    bookType: "xlsx",
+    // This gives a `Uint8Array` where there is no `Buffer`. "array" converts through a string.
+    type: "buffer",
+    // SheetJS unescapes a string twice on reading unless it is in the shared string table.
+    bookSST: true,
+    compression: shouldCompress,
+  }) as Uint8Array;
 }

@@ -1,6 +1,8 @@
 import fc from "fast-check";
 import { readFileSync } from "node:fs";
 import { read, utils } from "xlsx";
+import { MAX_BODY_LENGTH } from "../../constants/limits";
+import { MAX_IMPORT_BYTES } from "../../constants/spreadsheet";
 import { seedGeneratedTasks } from "../../dev/demo/seedGeneratedTasks";
 import { addAccount, addTask, createTestAccount } from "../../tests/support/services";
 import { importContent, parseContent, parseTitles } from "../../tests/support/spreadsheet";
@@ -68,6 +70,17 @@ test.each(["Asia/Shanghai", "America/Los_Angeles"])(
 
 test("makes the date column wide enough for a date", async () => {
   expect((await exportTaskSheet("A"))["!cols"][3].width).toBeGreaterThan("2027-01-12".length);
+});
+
+test("a file with more text than the size limit of an import stays below that limit", async () => {
+  const { context } = await createTestAccount();
+  const body = "汉".repeat(MAX_BODY_LENGTH);
+  const taskCount = Math.ceil(MAX_IMPORT_BYTES / Buffer.byteLength(body)) + 1;
+  for (let index = 0; index < taskCount; index++) {
+    await addTask(context, "Long", { body: `${index}${body}`.slice(0, MAX_BODY_LENGTH) });
+  }
+
+  expect((await exportFirstFile(context)).length).toBeLessThan(MAX_IMPORT_BYTES);
 });
 
 test("exports neither deleted tasks nor those of another account", async () => {

@@ -10,6 +10,9 @@ import { listExportTasks } from "./listExportTasks";
 
 // Load this module with `import()`, which keeps SheetJS out of the app's startup.
 
+/** Compression doubles the time of an export, so a file that fits in an email goes without it. */
+const MAX_UNCOMPRESSED_BYTES = 10 * 1024 * 1024;
+
 export interface ExportResult {
   files: ExportedFile[];
   /** Counts the links that are lost because their two tasks are in different files. */
@@ -26,7 +29,9 @@ async function writeExportFile(
   tasks: readonly ExportTask[],
 ): Promise<ExportedFile> {
   const uri = `${getExportDirectoryUri(context)}/${fileName}`;
-  await context.adapters.fileSystem.writeFile(uri, writeWorkbook(tasks));
+  let bytes = writeWorkbook(tasks, { shouldCompress: false });
+  if (bytes.length > MAX_UNCOMPRESSED_BYTES) bytes = writeWorkbook(tasks, { shouldCompress: true });
+  await context.adapters.fileSystem.writeFile(uri, bytes);
   return { uri, fileName, taskCount: tasks.length };
 }
 
