@@ -11,8 +11,6 @@ export interface Worksheet {
   name: string;
   rows: string[][];
   mergedRanges: { columnIndex: number; firstRowIndex: number; lastRowIndex: number }[];
-  /** Includes blank rows, and those past the limit of a partial read. */
-  declaredRowCount: number;
   isHidden: boolean;
   /** The date of serial number 0. */
   epochDate: CalendarDate;

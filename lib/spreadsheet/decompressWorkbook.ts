@@ -1,10 +1,13 @@
-import { strFromU8, Unzip, UnzipInflate, unzipSync, zipSync } from "fflate";
+import { strFromU8, Unzip, UnzipInflate, unzipSync, type UnzipFileInfo } from "fflate";
 import { HEADER_SEARCH_ROW_COUNT, MAX_IMPORT_ROW_COUNT } from "../../constants/spreadsheet";
 import { AppError } from "../AppError";
+import { writeStoredZip } from "./writeStoredZip";
 
 const MEGABYTE = 1024 * 1024;
 /** From this much XML on, rows are counted before the workbook is decompressed as a whole. */
 const LARGE_CONTENT_BYTES = 8 * MEGABYTE;
+/** The same for the XML of the cells alone, which is the slowest to parse. */
+const LARGE_WORKSHEET_BYTES = 4 * MEGABYTE;
 /** More XML than this would exhaust a phone's memory. */
 const MAX_CONTENT_BYTES = 200 * MEGABYTE;
 const CHUNK_BYTES = 16 * 1024;
@@ -12,16 +15,23 @@ const WORKSHEET_PATH_PATTERN = /^xl\/worksheets\/[^/]+\.xml$/;
 /** From the end of a row's first value to the end of that row. */
 const FILLED_ROW_PATTERN = /[^>]<\/[vt]>.*?<\/row>/gs;
 
+/** Pictures and embedded files can be most of a workbook, and no cell's value is in them. */
+function isNeededEntry({ name }: UnzipFileInfo): boolean {
+  return !/^xl\/(?:media|embeddings)\//.test(name);
+}
+
 /** Reads only the archive's directory. */
-function measureContent(bytes: Uint8Array): number {
+function measureContent(bytes: Uint8Array) {
   let contentBytes = 0;
+  let worksheetBytes = 0;
   unzipSync(bytes, {
-    filter({ originalSize }) {
-      contentBytes += originalSize;
+    filter(entry) {
+      if (isNeededEntry(entry)) contentBytes += entry.originalSize;
+      if (WORKSHEET_PATH_PATTERN.test(entry.name)) worksheetBytes += entry.originalSize;
       return false;
     },
   });
-  return contentBytes;
+  return { contentBytes, worksheetBytes };
 }
 
 /** Decompresses only as far as it must. It can miss a row that spans two chunks. */
@@ -49,14 +59,15 @@ function hasMoreRows(bytes: Uint8Array, rowLimit: number): boolean {
  * in a long file, and never returns from some damaged ones.
  */
 export function decompressWorkbook(bytes: Uint8Array): Uint8Array {
-  const contentBytes = measureContent(bytes);
+  const { contentBytes, worksheetBytes } = measureContent(bytes);
+  const isLarge = contentBytes > LARGE_CONTENT_BYTES || worksheetBytes > LARGE_WORKSHEET_BYTES;
   const rowLimit = HEADER_SEARCH_ROW_COUNT + MAX_IMPORT_ROW_COUNT;
-  if (contentBytes > LARGE_CONTENT_BYTES && hasMoreRows(bytes, rowLimit)) {
+  if (isLarge && hasMoreRows(bytes, rowLimit)) {
     throw new AppError("spreadsheet.errors.tooManyRows", `The workbook has over ${rowLimit} rows`);
   }
   if (contentBytes > MAX_CONTENT_BYTES) {
     const message = `contentBytes ${contentBytes} exceeds ${MAX_CONTENT_BYTES}`;
     throw new AppError("spreadsheet.errors.tooMuchContent", message);
   }
-  return zipSync(unzipSync(bytes), { level: 0 });
+  return writeStoredZip(unzipSync(bytes, { filter: isNeededEntry }));
 }

@@ -1,3 +1,4 @@
+import { strFromU8, strToU8, unzipSync, zipSync } from "fflate";
 import { utils } from "xlsx";
 import {
   buildWorkbook,
@@ -59,6 +60,32 @@ test("finds a task below thousands of blank rows", () => {
   const rows = Object.assign([["title"], ["A"]], { 20_000: ["B"] });
 
   expect(parseTitles(buildWorkbook({ Tasks: rows }))).toEqual(["A", "B"]);
+});
+
+test.each([
+  ["no dimension", ""],
+  ["a wrong dimension", '<dimension ref="A1"/>'],
+])("finds a task below thousands of blank rows in a sheet with %s", (_description, dimension) => {
+  const rows = Object.assign([["title"], ["A"]], { 20_000: ["B"] });
+  const entries = unzipSync(buildWorkbook({ Tasks: rows }));
+  const sheetPath = "xl/worksheets/sheet1.xml";
+  const xml = strFromU8(entries[sheetPath]).replace(/<dimension[^>]*>/, dimension);
+
+  expect(parseTitles(zipSync({ ...entries, [sheetPath]: strToU8(xml) }))).toEqual(["A", "B"]);
+});
+
+test("finds a task below thousands of blank lines of a CSV file", () => {
+  expect(parseTitles(`title\nA${"\n".repeat(20_000)}B`)).toEqual(["A", "B"]);
+});
+
+test("does not decompress a workbook's pictures", () => {
+  const picturePath = "xl/media/image1.png";
+  const entries = unzipSync(buildWorkbook({ Tasks: [["title"], ["A"]] }));
+  const bytes = Buffer.from(zipSync({ ...entries, [picturePath]: new Uint8Array(1000) }));
+  const invalidBlockHeader = 0xff;
+  bytes[bytes.indexOf(picturePath) + picturePath.length] = invalidBlockHeader;
+
+  expect(parseTitles(bytes)).toEqual(["A"]);
 });
 
 test.each([

@@ -9,7 +9,7 @@ import { AppError } from "../AppError";
 import { findHeader, isBlankRow, isGenericHeader, type Header } from "./findHeader";
 import { readWorksheets } from "./readWorksheets";
 
-/** Reading this many rows of each sheet is enough to refuse a long file. */
+/** Reading this many rows is enough to refuse a long CSV file. */
 const FIRST_PASS_ROW_LIMIT = MAX_IMPORT_ROW_COUNT + 1000;
 const CONTROL_CHARACTER_PATTERN = /\r\n?|\u001B\[[\d;]*m|[^\P{Cc}\t\n]/gu;
 
@@ -83,12 +83,12 @@ export function assertImportSize(sizeBytes: number): void {
 
 /** Finds the task table of each sheet. Throws an `AppError` if the whole file is refused. */
 export function readImportFile(bytes: Uint8Array): ImportFile {
-  let sheets = readWorksheets(bytes, FIRST_PASS_ROW_LIMIT);
+  const firstPass = readWorksheets(bytes, FIRST_PASS_ROW_LIMIT);
+  let { sheets } = firstPass;
   let tables = findTables(sheets);
   // Blank rows can push tasks past the first pass.
-  const fullTableRowCount = HEADER_SEARCH_ROW_COUNT + MAX_IMPORT_ROW_COUNT;
-  if (sheets.some((sheet) => sheet.declaredRowCount > fullTableRowCount)) {
-    sheets = readWorksheets(bytes);
+  if (firstPass.isTruncated) {
+    sheets = readWorksheets(bytes).sheets;
     tables = findTables(sheets);
   }
 

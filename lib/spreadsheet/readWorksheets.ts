@@ -34,21 +34,23 @@ function findHeaderDelimiter(text: string): string {
   );
 }
 
-function readCsv(bytes: Uint8Array, options: ParsingOptions): WorkBook {
+function readCsv(bytes: Uint8Array, rowLimit: number | undefined) {
   const decoder = new TextDecoder("utf-8", { fatal: true });
   const text = decoder.decode(bytes).replace(WRAPPER_LINE_PATTERN, "");
   const csv = `sep=${findHeaderDelimiter(text)}\n${text}\n`;
-  const workbook = read(csv, { ...options, type: "string" });
+  const workbook = read(csv, { ...READ_OPTIONS, type: "string", sheetRows: rowLimit });
+  const [sheet] = Object.values(workbook.Sheets);
 
   // SheetJS returns everything after an unclosed quotation mark as one cell.
-  const rows = Object.values(workbook.Sheets)[0]?.["!data"] ?? [];
+  const rows = sheet?.["!data"] ?? [];
   const lastText = String(rows.at(-1)?.at(-1)?.v);
   if (lastText.startsWith('"') && csv.endsWith(lastText)) {
     throw new AppError("spreadsheet.errors.unclosedQuote", `Unclosed quote in row ${rows.length}`, {
       values: { rowNumber: rows.length },
     });
   }
-  return workbook;
+  const readRowCount = utils.decode_range(sheet?.["!ref"] ?? "A1").e.r + 1;
+  return { workbook, isTruncated: readRowCount === rowLimit };
 }
 
 function formatCell(cell: CellObject | undefined, epochDate: CalendarDate): string {
@@ -76,7 +78,6 @@ function convertWorkbook(
       name,
       epochDate,
       isHidden: Boolean(workbook.Workbook?.Sheets?.[sheetIndex]?.Hidden),
-      declaredRowCount: utils.decode_range(sheet["!fullref"] ?? sheet["!ref"] ?? "A1").e.r + 1,
       rows: Array.from(cellRows, (cells = []) => Array.from(cells, readCell)),
       mergedRanges: (sheet["!merges"] ?? []).map(({ s: start, e: end }) => ({
         columnIndex: start.c,
@@ -87,18 +88,24 @@ function convertWorkbook(
   });
 }
 
-/** Reads an .xlsx, .xls or UTF-8 CSV file, up to `rowLimit` rows of each sheet if it is given. */
-export function readWorksheets(bytes: Uint8Array, rowLimit?: number): Worksheet[] {
-  const options = { ...READ_OPTIONS, sheetRows: rowLimit };
+/**
+ * Reads an .xlsx, .xls or UTF-8 CSV file. `isTruncated` is set if it stopped at `csvRowLimit`.
+ * A workbook is always read whole, because the row count that it declares can be wrong.
+ */
+export function readWorksheets(bytes: Uint8Array, csvRowLimit?: number) {
   const hasSignature = (signature: number[]) =>
     signature.every((byte, index) => bytes[index] === byte);
   try {
     const isZip = hasSignature(ZIP_SIGNATURE);
     if (!isZip && !hasSignature(XLS_SIGNATURE)) {
-      return convertWorkbook(readCsv(bytes, options), { shouldTrimCells: true });
+      const { workbook, isTruncated } = readCsv(bytes, csvRowLimit);
+      return { sheets: convertWorkbook(workbook, { shouldTrimCells: true }), isTruncated };
     }
-    const workbook = read(isZip ? decompressWorkbook(bytes) : bytes, { ...options, type: "array" });
-    return convertWorkbook(workbook, { shouldTrimCells: false });
+    const workbook = read(isZip ? decompressWorkbook(bytes) : bytes, {
+      ...READ_OPTIONS,
+      type: "array",
+    });
+    return { sheets: convertWorkbook(workbook, { shouldTrimCells: false }), isTruncated: false };
   } catch (cause) {
     if (cause instanceof AppError) throw cause;
     const message = "bytes is neither a readable workbook nor UTF-8 text";
