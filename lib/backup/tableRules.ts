@@ -1,5 +1,6 @@
 import type { Selectable } from "kysely";
 import { z } from "zod";
+import { MAX_REMINDER_LEAD_MINUTES } from "../../constants/backup";
 import { MAX_TITLE_LENGTH } from "../../constants/limits";
 import { MAX_LOG_ENTRY_LENGTH } from "../../constants/noteLimits";
 import type { BackupRow, ColumnDefinition } from "../../types/backup";
@@ -12,7 +13,6 @@ import { taskInputSchema } from "../tasks/taskInput";
 import { normalizeText } from "../text";
 import { createJsonTextSchema, getColumnSchema } from "./columnSchemas";
 
-const MAX_REMINDER_LEAD_MINUTES = 10 * 366 * 24 * 60;
 /** Renaming a linked task can lengthen a stored entry beyond the limit for typing. */
 const MAX_STORED_LOG_ENTRY_LENGTH = MAX_LOG_ENTRY_LENGTH * MAX_TITLE_LENGTH;
 

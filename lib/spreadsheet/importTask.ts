@@ -2,10 +2,11 @@ import { MAX_BODY_LENGTH, MAX_TITLE_LENGTH } from "../../constants/limits";
 import { MAX_LOG_ENTRY_LENGTH } from "../../constants/noteLimits";
 import { i18n } from "../../locales/i18n";
 import type { Messages } from "../../locales/types";
-import type { Instant } from "../../types/dates";
+import type { CalendarDate, Instant } from "../../types/dates";
 import type { RowLocation, Table, TableRow } from "../../types/spreadsheet";
 import type { Schedule, TaskStatus } from "../../types/tasks";
 import { AppError } from "../AppError";
+import { resolveRelativeDates } from "../markdown/rewriteNote";
 import { escapeMarkdown } from "../markdown/tokenSyntax";
 import { normalizeTagPath } from "../tags/tagPath";
 import { DEFAULT_TASK_INPUT, resolveTaskInput, type TaskInput } from "../tasks/taskInput";
@@ -44,6 +45,11 @@ type KeptLabel = keyof Messages["spreadsheet"]["keptLabels"];
 /** Matches up to `MAX_LOG_ENTRY_LENGTH` code units, and never ends inside a surrogate pair. */
 const LOG_ENTRY_PATTERN = new RegExp(`[^]{1,${MAX_LOG_ENTRY_LENGTH}}(?![\\uDC00-\\uDFFF])`, "g");
 
+/** The pattern spares most bodies a Markdown parse. */
+function resolveBodyDates(body: string, today: CalendarDate): string {
+  return /[@＠]\D/.test(body) ? resolveRelativeDates(body, today) : body;
+}
+
 /** Validates `fields` by the editor's rules. Throws an `AppError` that gives the cause. */
 export function createImportTask(
   { sheetName, rowNumber }: RowLocation,
@@ -54,7 +60,8 @@ export function createImportTask(
   if (!title) throw new AppError("spreadsheet.causes.emptyTitle", `Row ${rowNumber} has no title`);
   const paths = (fields.tags ?? []).map(normalizeTagPath).filter(Boolean);
   const tags = [...new Map(paths.map((path) => [normalizeText(path), path])).values()];
-  const input = { ...DEFAULT_TASK_INPUT, scheduleKind: null, ...fields, title, tags };
+  const body = resolveBodyDates(fields.body ?? "", today);
+  const input = { ...DEFAULT_TASK_INPUT, scheduleKind: null, ...fields, title, body, tags };
   return {
     sheetName,
     rowNumber,

@@ -25,6 +25,7 @@ test.each([
 
 test.each([
   ["2027-03-05T15:30:00", "15:30"],
+  ["2027-03-05 23:59:59", "23:59"],
   ["Mar 5, 2027 at 3pm", "15:00"],
   ["5/3/2027 12:05 AM", "00:05"],
   ["2027年3月5日下午3点", "15:00"],
@@ -32,6 +33,13 @@ test.each([
 ])("reads the time of %s as %s", (text, expectedTime) => {
   expect(parseDateText(text, OPTIONS)).toEqual({ date: "2027-03-05", time: expectedTime });
 });
+
+test.each(["0001-01-01 00:00:00", "1899-12-31", "3000/1/1", "9999-12-31"])(
+  "does not read %s, which is outside the years 1900 to 2999",
+  (text) => {
+    expect(parseDateText(text, OPTIONS)).toBeNull();
+  },
+);
 
 test("converts a UTC instant to the device's time zone", () => {
   setTimeZone("Asia/Shanghai");

@@ -28,8 +28,12 @@ const MONTH_NAMES =
 /** A two-digit year from this one on is in the 1900s. */
 const CENTURY_PIVOT_YEAR = 50;
 const MAX_DATE_LENGTH = 80;
+/** A date outside this range is a typing error or a program's placeholder, such as 0001-01-01. */
+const MIN_DATE = "1900-01-01";
+const MAX_DATE = "2999-12-31";
 
-const ISO_DATE_PATTERN = /^\d{4}-\d\d-\d\d$/;
+/** The text of a date cell. It is the most common form, so it skips the other patterns. */
+const DATE_CELL_PATTERN = /^(\d{4}-\d\d-\d\d)(?: ((?:[01]\d|2[0-3]):[0-5]\d):\d\d)?$/;
 /** Five digits cover 1927 to 2173. A shorter number is more likely a count or a year. */
 const SERIAL_NUMBER_PATTERN = /^\d{5}(?:\.\d+)?$/;
 const YEAR_FIRST_PATTERN = /^(\d{4}) ?[-/.年] ?(\d\d?) ?[-/.月] ?(\d\d?) ?[日号.]?$/;
@@ -52,7 +56,8 @@ function padNumber(value: string | number): string {
   return String(value).padStart(2, "0");
 }
 
-function isRealDate(date: string): boolean {
+export function isSupportedDate(date: string): boolean {
+  if (date < MIN_DATE || date > MAX_DATE) return false;
   const dayNumber = toDayNumber(date);
   return !Number.isNaN(dayNumber) && fromDayNumber(dayNumber) === date;
 }
@@ -62,7 +67,7 @@ function buildDate([year, month = "", day = ""]: DateParts, today: CalendarDate)
   const century = Number(year) < CENTURY_PIVOT_YEAR ? "20" : "19";
   const fullYear = year?.padStart(4, century) ?? today.slice(0, 4);
   const date = `${fullYear}-${padNumber(month)}-${padNumber(day)}`;
-  return isRealDate(date) ? date : null;
+  return isSupportedDate(date) ? date : null;
 }
 
 function findMonthNumber(name = ""): string {
@@ -111,8 +116,11 @@ export function parseTimeText(text: string): TimeOfDay | null {
 /** Reads an absolute date with an optional time. Returns null for any other text. */
 export function parseDateText(cellText: string, options: DateOptions): DateTime | null {
   if (cellText.length > MAX_DATE_LENGTH) return null;
-  if (ISO_DATE_PATTERN.test(cellText)) {
-    return isRealDate(cellText) ? { date: cellText, time: null } : null;
+  const cellMatch = DATE_CELL_PATTERN.exec(cellText);
+  if (cellMatch?.[1]) {
+    return isSupportedDate(cellMatch[1])
+      ? { date: cellMatch[1], time: cellMatch[2] ?? null }
+      : null;
   }
   const text = SERIAL_NUMBER_PATTERN.test(cellText)
     ? formatSerialNumber(Number(cellText), options.epochDate)

@@ -80,6 +80,7 @@ test.each([
 test.each([
   [{ title: " ", body: "text" }, "The title is empty"],
   [{ dueDate: "Feb 30" }, "“Feb 30” is not a date"],
+  [{ dueDate: "0227-01-12" }, "“0227-01-12” is not a date"],
   [{ status: "1%" }, "“1%” is not a status, such as open or done"],
   [{ time: "25:00" }, "“25:00” is not a time"],
   [{ repeat: "daily", interval: "0" }, "“0” is not an interval from 1 to 99"],

@@ -3,7 +3,7 @@ import { parseCaptureText } from "../capture/parseCaptureText";
 import { toLocalDateTime } from "../dates/localTime";
 import { isRepeatKind, pickSchedule } from "../tasks/schedule";
 import type { RowOptions } from "./importTask";
-import { parseDateText } from "./parseDateText";
+import { isSupportedDate, parseDateText } from "./parseDateText";
 
 const MAX_PHRASE_LENGTH = 80;
 const YEARLY_PATTERN = /^(?:every |每年)(.+)/i;
@@ -14,7 +14,10 @@ const NUMERIC_DATE_PATTERN = /\d\/\d/;
 function parsePhrase(text: string, now: Date): Schedule | null {
   if (NUMERIC_DATE_PATTERN.test(text)) return null;
   const parsed = parseCaptureText(text, now);
-  return parsed.scheduleKind && !parsed.title ? pickSchedule(parsed) : null;
+  const hasSupportedDates = [parsed.startDate, parsed.dueDate].every(
+    (date) => date === null || isSupportedDate(date),
+  );
+  return parsed.scheduleKind && !parsed.title && hasSupportedDates ? pickSchedule(parsed) : null;
 }
 
 /** Reads "every Mar 5" and "every 3 days starting Mar 5", also for a past date. */

@@ -1,3 +1,4 @@
+import { MAX_REMINDER_LEAD_MINUTES } from "../../constants/backup";
 import { MAX_REPEAT_INTERVAL } from "../../constants/limits";
 import type { TableRow } from "../../types/spreadsheet";
 import type { Schedule } from "../../types/tasks";
@@ -29,7 +30,10 @@ function parseInterval(text: string): number | null {
 
 function parseReminder(text: string): { leadMinutes: number | null } | null {
   const leadMinutes = parseInteger(text);
-  const isValid = leadMinutes === null ? findWord(BOOLEAN_WORDS, text) === "no" : leadMinutes >= 0;
+  const isValid =
+    leadMinutes === null
+      ? findWord(BOOLEAN_WORDS, text) === "no"
+      : leadMinutes >= 0 && leadMinutes <= MAX_REMINDER_LEAD_MINUTES;
   return isValid ? { leadMinutes } : null;
 }
 

@@ -1,4 +1,5 @@
 import { addHours } from "date-fns/addHours";
+import { MAX_REMINDER_LEAD_MINUTES } from "../../constants/backup";
 import { i18n } from "../../locales/i18n";
 import type { TableRow } from "../../types/spreadsheet";
 import type { Priority } from "../../types/tasks";
@@ -89,7 +90,8 @@ function readDateTime({ values }: TableRow, key: string, options: RowOptions): D
 function parseLeadMinutes(text = ""): number | null {
   const [match, sign, days = 0, hours = 0, minutes = 0] = REMINDER_PATTERN.exec(text) ?? [];
   const leadMinutes = (Number(days) * 24 + Number(hours)) * 60 + Number(minutes);
-  return match && (sign || leadMinutes === 0) ? leadMinutes : null;
+  const maxLeadMinutes = sign ? MAX_REMINDER_LEAD_MINUTES : 0;
+  return match && leadMinutes <= maxLeadMinutes ? leadMinutes : null;
 }
 
 function convertChecklist(content: string): string {

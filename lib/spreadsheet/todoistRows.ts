@@ -67,7 +67,7 @@ function readTask(row: TableRow, sectionName: string, options: RowOptions): Impo
   };
 
   const task = createMigratedTask(row, fields, options);
-  task.input.body = extractAttachments(task, description);
+  task.input.body = extractAttachments(task, task.input.body);
   if (!schedule || date?.includes("!")) keepValue(task, "date", date);
   if (!deadlineDate) keepValue(task, "deadline", deadline);
   if (duration) keepValue(task, "duration", `${duration} ${row.values.durationunit ?? ""}`.trim());

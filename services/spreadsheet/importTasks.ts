@@ -1,6 +1,5 @@
 import { getDayStartInstant, toCalendarDate } from "../../lib/dates/localTime";
 import { parseNote } from "../../lib/markdown/parseNote";
-import { resolveRelativeDates } from "../../lib/markdown/rewriteNote";
 import type { ImportTask } from "../../lib/spreadsheet/importTask";
 import { isSameTag } from "../../lib/tags/tagPath";
 import type { CalendarDate } from "../../types/dates";
@@ -34,7 +33,6 @@ function assignTaskIds(
   { adapters }: ServiceContext,
   tasks: readonly ImportTask[],
   existingIdByIndex: ReadonlyMap<number, string>,
-  today: CalendarDate,
 ): NewTask[] {
   const targets = tasks.map((task, index) => ({
     title: task.input.title,
@@ -45,10 +43,8 @@ function assignTaskIds(
 
   return tasks.flatMap((task, index) => {
     if (existingIdByIndex.has(index)) return [];
-    const { body } = task.input;
     const input = {
       ...task.input,
-      body: /[@＠]\D/.test(body) ? resolveRelativeDates(body, today) : body,
       parentId: task.parentIndex === null ? null : getTaskId(task.parentIndex),
       predecessorIds: [...new Set(task.predecessorIndexes.map(getTaskId))],
       links: task.linkedIndexes.map(getTarget),
@@ -137,13 +133,12 @@ export function importTasks(
   preview: ImportPreview,
   options: ImportOptions,
 ) {
-  const today = toCalendarDate(context.adapters.clock.getNow());
   const existingIdByIndex = options.shouldSkipDuplicates
     ? preview.duplicateIdByIndex
     : new Map<number, string>();
 
   return runUndoableAction(context, async (context) => {
-    const tasks = assignTaskIds(context, preview.tasks, existingIdByIndex, today);
+    const tasks = assignTaskIds(context, preview.tasks, existingIdByIndex);
     await insertTaskRows(context, tasks, options);
     await insertDependencies(context, tasks);
     await insertManualTags(context, tasks.flatMap(listManualTags));
