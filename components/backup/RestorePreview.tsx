@@ -26,7 +26,7 @@ interface RestorePreviewProps {
 }
 
 export function RestorePreview({ summary, currentTaskCount }: RestorePreviewProps) {
-  const { t } = useTranslation();
+  const { t, i18n } = useTranslation();
   return (
     <>
       <View style={styles.tiles}>
@@ -43,24 +43,24 @@ export function RestorePreview({ summary, currentTaskCount }: RestorePreviewProp
           />
         )}
       </View>
+      <Text variant="caption" color="secondary" style={styles.note}>
+        {t("backup.restore.consequences")}
+      </Text>
       <DividedList>
         {COUNT_ROWS.filter(({ countName }) => summary[countName] > 0).map(({ countName, icon }) => (
           <ListRow
             key={countName}
             icon={icon}
             title={t(`backup.restore.counts.${countName}`)}
-            trailing={<Text color="hint">{summary[countName]}</Text>}
+            trailing={<Text color="hint">{summary[countName].toLocaleString(i18n.language)}</Text>}
           />
         ))}
       </DividedList>
-      <Text variant="caption" color="secondary" style={styles.note}>
-        {t("backup.restore.consequences")}
-      </Text>
     </>
   );
 }
 
 const styles = StyleSheet.create({
   tiles: { flexDirection: "row", gap: SPACING.sm, paddingTop: SPACING.xs },
-  note: { paddingBottom: SPACING.sm },
+  note: { paddingTop: SPACING.xs },
 });

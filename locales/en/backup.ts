@@ -10,7 +10,7 @@ export const backup = {
   introduction:
     "One file holds your tasks, notes, attachments and history. Keep a copy away from this phone.",
   save: "Save to a folder",
-  saveHint: "Daylace checks the file after saving it",
+  saveHint: "Daylace checks the saved file",
   share: "Share the file",
   shareHint: "Can’t be checked, so it isn’t counted as your last backup",
   privacyNote: "Anyone who has the file can read it. Your password and API key aren’t in it.",
@@ -51,7 +51,7 @@ export const backup = {
   copy: {
     title: "Your replaced data",
     summary_one: "{{count}} task · {{date}}",
-    summary_other: "{{count}} tasks · {{date}}",
+    summary_other: "{{count, number}} tasks · {{date}}",
     undo: "Bring it back",
     undoTitle: "Bring back the replaced data?",
     undoMessage: `What’s in your account now is kept for ${RESTORE_COPY_RETENTION_DAYS} days, so you can switch again.`,

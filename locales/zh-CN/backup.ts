@@ -29,7 +29,7 @@ export const backup: Translation<Messages["backup"]> = {
     chooseAnother: "选择其他文件",
     checking: "正在检查文件…",
     confirmTitle: "恢复这份备份？",
-    backupTasks_other: "个任务在备份中",
+    backupTasks_other: "个任务将被恢复",
     replacedTasks_other: "个现有任务将被替换",
     counts: {
       logEntryCount: "日志",
@@ -45,7 +45,7 @@ export const backup: Translation<Messages["backup"]> = {
   },
   copy: {
     title: "被替换的数据",
-    summary_other: "{{count}} 个任务 · {{date}}",
+    summary_other: "{{count, number}} 个任务 · {{date}}",
     undo: "找回这些数据",
     undoTitle: "找回被替换的数据？",
     undoMessage: `账户里现有的内容会保留 ${RESTORE_COPY_RETENTION_DAYS} 天，你可以再换回来。`,

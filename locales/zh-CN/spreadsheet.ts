@@ -93,7 +93,7 @@ export const spreadsheet: Translation<Messages["spreadsheet"]> = {
     title: "导出为 Excel",
     message:
       "包含未完成和已完成的任务，以及备注、日期、标签、子任务和依赖关系。附件、日志和专注记录只保存在备份中。",
-    empty: "还没有可导出的任务。先添加一个，或从示例文件开始。",
+    empty: "还没有可导出的任务。可以先添加任务，或者填写示例文件后导入。",
     confirm_other: "导出 {{count, number}} 个任务",
     progress: "正在导出…",
     ready: "点按文件即可保存或发送。",
