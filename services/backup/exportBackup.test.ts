@@ -40,6 +40,17 @@ test("a backup holds nothing of another account", async () => {
   expect(JSON.parse(await createBackupText(context)).records).toEqual([]);
 });
 
+test("a backup leaves out another account's row that is stored between its own", async () => {
+  const { context, deviceContext } = await createTestAccount();
+  await addTask(context, "First");
+  await addTask((await addAccount(deviceContext, "Jun")).context, "Theirs");
+  await addTask(context, "Second");
+
+  expect(JSON.parse(await createBackupText(context)).records).toMatchObject([
+    { name: "tasks", rows: [{ title: "First" }, { title: "Second" }] },
+  ]);
+});
+
 test("lost attachment files are counted, and the rest of the backup is valid", async () => {
   const { context, standIns } = await createSeededAccount();
   await standIns.fileSystem.deleteDirectory(getAccountDirectoryUri(context));

@@ -1,23 +1,29 @@
 import { sql, type RawBuilder } from "kysely";
 import type { ColumnDefinition } from "../../types/backup";
 import type { ServiceContext } from "../context";
-import { toSqlList } from "../database/statements";
 import { BACKUP_TABLE_NAMES, listBackupColumns, type BackupTableName } from "./backupTables";
 
-const ROW_COUNT_PER_RECORD = 200;
+/** A record holds the account's rows in one range of `rowid`. */
+const ROWID_RANGE_LENGTH = 200;
 
 /** `quote` writes every digit of a real, which `json_object` would round. */
 function formatJsonMember({ name, type }: ColumnDefinition): string {
   return `'${name}', ${type === "REAL" ? `json(lower(quote("${name}")))` : `"${name}"`}`;
 }
 
-async function listRowIds({ database, accountId }: ServiceContext, tableName: BackupTableName) {
-  const { rowIds } = await database
+/** Returns the first `rowid` of each range that holds a row of the account, in ascending order. */
+async function listRangeStarts(
+  { database, accountId }: ServiceContext,
+  tableName: BackupTableName,
+) {
+  const rows = await database
     .selectFrom(tableName)
-    .select(sql<string>`json_group_array(rowid order by rowid)`.as("rowIds"))
+    .select(sql<number>`rowid - rowid % ${sql.lit(ROWID_RANGE_LENGTH)}`.as("rangeStart"))
+    .distinct()
     .where("accountId", "=", accountId)
-    .executeTakeFirstOrThrow();
-  return JSON.parse(rowIds) as number[];
+    .execute();
+  // With `order by`, SQLite would sort all rows before it drops the duplicates.
+  return rows.map((row) => row.rangeStart).sort((first, second) => first - second);
 }
 
 /**
@@ -29,13 +35,16 @@ export async function listRecordExpressions(context: ServiceContext) {
   for (const tableName of BACKUP_TABLE_NAMES) {
     const columns = await listBackupColumns(context.database, tableName);
     const members = sql.raw(columns.map(formatJsonMember).join());
-    const rowIds = await listRowIds(context, tableName);
-    for (let offset = 0; offset < rowIds.length; offset += ROW_COUNT_PER_RECORD) {
-      const batch = toSqlList(rowIds.slice(offset, offset + ROW_COUNT_PER_RECORD));
+    for (const rangeStart of await listRangeStarts(context, tableName)) {
+      // The plus sign keeps the planner from choosing the index on `accountId`.
       expressions.push(sql<string>`(
         select json_object(
           'type', 'table', 'name', ${tableName}, 'rows', json_group_array(json_object(${members})))
-        from (select * from ${sql.table(tableName)} where rowid in ${batch} order by rowid))`);
+        from (
+          select * from ${sql.table(tableName)}
+          where rowid >= ${rangeStart} and rowid < ${rangeStart + ROWID_RANGE_LENGTH}
+            and +accountId = ${context.accountId}
+          order by rowid))`);
     }
   }
   return expressions;

@@ -19,7 +19,7 @@ export async function executeStatements(database: Database, statements: readonly
   for (const statement of statements) await database.executeQuery(CompiledQuery.raw(statement));
 }
 
-/** `insertRows` for a table that is known only at run time. `sharedColumns` override every row. */
+/** `insertRows` for a table that is known only at run time. Every row gets `sharedColumns`. */
 export async function insertUntypedRows<Row extends object>(
   database: Database,
   tableName: string,
@@ -29,9 +29,7 @@ export async function insertUntypedRows<Row extends object>(
   const [firstRow] = rows;
   if (!firstRow) return;
 
-  const columnNames = Object.keys(firstRow).filter(
-    (name) => !(name in sharedColumns),
-  ) as (keyof Row & string)[];
+  const columnNames = Object.keys(firstRow) as (keyof Row & string)[];
   const columnList = sql.join(
     [...Object.keys(sharedColumns), ...columnNames].map((columnName) => sql.id(columnName)),
   );

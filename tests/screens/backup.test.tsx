@@ -1,5 +1,6 @@
 import { screen } from "@testing-library/react-native";
 import { recordBackup } from "../../services/backup/backupStatus";
+import { listStagingNames } from "../../services/backup/stagingDatabase";
 import {
   createBackupText,
   createSeededAccount,
@@ -127,6 +128,15 @@ test("cancelling at the preview keeps the tasks and no file of the backup", asyn
 
   expect(await getTitlesBySection(context)).toEqual({ today: ["Current"] });
   expect(await listAttachmentFiles(context)).toEqual([]);
+});
+
+test("closing the screen at the preview discards the staged rows", async () => {
+  const { context } = await chooseFile(await createOtherBackup());
+
+  screen.unmount();
+  await advanceTimers();
+
+  expect(await listStagingNames(context)).toEqual([]);
 });
 
 test("a restore that failed to write can be tried again", async () => {
