@@ -8,17 +8,14 @@ import {
   type BackupHeader,
   type BackupRecord,
 } from "../../lib/backup/backupFormat";
+import { createRecordSplitter } from "../../lib/backup/createRecordSplitter";
 import type { FileSystemAdapter } from "../../types/adapters/files";
 
 // A large backup is cut where its records start, and each part is read with `JSON.parse`, which is
 // many times faster than a streaming parser in JavaScript.
 
-/** Only a record has `type` as its first key. Inside a string, the quotation marks are escaped. */
-const RECORD_START_PATTERN = /\{\s*"type"/y;
 const MAX_HEADER_BYTES = 4096;
 const READ_BYTE_COUNT = 512 * 1024;
-/** Above the length of a record whose rows all have the longest body. */
-const MAX_RECORD_LENGTH = 48 * 1024 * 1024;
 
 /** `fraction` is the part of the file that has been read. */
 type RecordVisitor = (record: BackupRecord, fraction: number) => Promise<void>;
@@ -59,15 +56,6 @@ async function openWholeFile(fileSystem: FileSystemAdapter, uri: string): Promis
   };
 }
 
-/** Returns the index of the first record that starts after index 0 of `text`, or -1. */
-function findNextRecord(text: string): number {
-  for (let index = text.indexOf("{", 1); index >= 0; index = text.indexOf("{", index + 1)) {
-    RECORD_START_PATTERN.lastIndex = index;
-    if (RECORD_START_PATTERN.test(text)) return index;
-  }
-  return -1;
-}
-
 /** Returns the text before the first record. */
 async function readDocumentStart(fileSystem: FileSystemAdapter, uri: string): Promise<string> {
   const decodeText = createTextDecoder();
@@ -87,24 +75,17 @@ async function openLargeFile(
 
   async function visitRecords(visitRecord: RecordVisitor) {
     const decodeText = createTextDecoder();
-    /** Starts at the first record that has not been visited. */
-    let text = "";
+    const splitter = createRecordSplitter();
     for (let offset = 0; offset < sizeBytes; offset += READ_BYTE_COUNT) {
       const bytes = await fileSystem.readBytes(uri, { offset, length: READ_BYTE_COUNT });
-      text += decodeText(bytes, { stream: true });
-      if (offset === 0) text = text.slice(documentStart.length);
-
-      for (let index = findNextRecord(text); index >= 0; index = findNextRecord(text)) {
-        const json = text.slice(0, index).trimEnd().slice(0, -",".length);
+      const text = decodeText(bytes, { stream: true });
+      const chunk = offset === 0 ? text.slice(documentStart.length) : text;
+      for (const json of splitter.addChunk(chunk)) {
         await visitRecord(parseRecord(parseJson(json)), offset / sizeBytes);
-        text = text.slice(index);
-      }
-      if (text.length > MAX_RECORD_LENGTH) {
-        throw createInvalidBackupError(`the record at ${offset} exceeds ${MAX_RECORD_LENGTH}`);
       }
     }
-    // The last record is parsed as part of a document, which checks how the file ends.
-    const { records } = parseDocument(documentStart + text);
+    // The rest is parsed as part of a document, which checks how the file ends.
+    const { records } = parseDocument(documentStart + splitter.getRemainingText());
     for (const record of records) await visitRecord(parseRecord(record), 1);
   }
 
