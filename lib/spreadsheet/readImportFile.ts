@@ -1,8 +1,4 @@
-import {
-  HEADER_SEARCH_ROW_COUNT,
-  MAX_IMPORT_BYTES,
-  MAX_IMPORT_ROW_COUNT,
-} from "../../constants/spreadsheet";
+import { MAX_IMPORT_BYTES, MAX_IMPORT_ROW_COUNT } from "../../constants/spreadsheet";
 import { i18n } from "../../locales/i18n";
 import type { ImportFile, Table, TableRow, Worksheet } from "../../types/spreadsheet";
 import { AppError } from "../AppError";
