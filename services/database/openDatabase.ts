@@ -8,6 +8,8 @@ import { MIGRATIONS } from "./migrations";
 import { executeStatements } from "./statements";
 
 const CONNECTION_PRAGMAS = [
+  // Applies to a new file, so it comes first. A search then reads a quarter as many pages.
+  "pragma page_size = 16384",
   "pragma journal_mode = wal",
   "pragma synchronous = full",
   "pragma foreign_keys = on",

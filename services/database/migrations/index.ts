@@ -4,6 +4,7 @@ import { EDITOR_STATEMENTS } from "./version1/editor";
 import { FOCUS_STATEMENTS } from "./version1/focus";
 import { GRAPH_STATEMENTS } from "./version1/graph";
 import { TASK_STATEMENTS } from "./version1/tasks";
+import { VERSION_2_STATEMENTS } from "./version2";
 
 /**
  * The entry at index N takes the schema from `user_version` N to N + 1.
@@ -18,4 +19,5 @@ export const MIGRATIONS: readonly (readonly string[])[] = [
     ...FOCUS_STATEMENTS,
     ...ASSISTANT_STATEMENTS,
   ],
+  VERSION_2_STATEMENTS,
 ];
