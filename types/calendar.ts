@@ -42,7 +42,14 @@ export interface DayRange {
   lastDay: number;
 }
 
+/**
+ * SQLite's `rowid` of a task. The chart orders every dated task, which is several times faster with
+ * integers than with ids. It is never stored.
+ */
+export type RowId = number;
+
 export interface GanttBar extends TaskReference, TaskDates {
+  rowId: RowId;
   status: "open" | "blocked" | "overdue" | "done";
   blockerTitle: string | null;
   stepCount: number;
@@ -51,6 +58,8 @@ export interface GanttBar extends TaskReference, TaskDates {
 }
 
 export interface GanttDependency extends DependencyEdge {
+  predecessorRowId: RowId;
+  successorRowId: RowId;
   predecessorDates: TaskDates;
   successorDates: TaskDates;
   /** Both tasks are open. */

@@ -70,9 +70,9 @@ export function GanttArrows({
 
   function renderArrow(dependency: GanttDependency) {
     const { predecessorId, successorId } = dependency;
-    const fromIndex = rowWindow.rowIndexById.get(predecessorId);
-    const toIndex = rowWindow.rowIndexById.get(successorId);
-    if (fromIndex === undefined || toIndex === undefined) return null;
+    const fromIndex = rowWindow.findRowIndex(dependency.predecessorRowId);
+    const toIndex = rowWindow.findRowIndex(dependency.successorRowId);
+    if (fromIndex < 0 || toIndex < 0) return null;
 
     const from = { rowIndex: fromIndex, range: toDayRange(dependency.predecessorDates) };
     const to = { rowIndex: toIndex, range: toDayRange(dependency.successorDates) };

@@ -1,4 +1,4 @@
-import { memo, useMemo } from "react";
+import { memo, type ReactNode } from "react";
 import { View } from "react-native";
 import Animated, { clamp, useAnimatedStyle, useSharedValue } from "react-native-reanimated";
 import { RADIUS, SPACING } from "../../constants/design/tokens";
@@ -42,28 +42,17 @@ export const GanttAxisCaption = memo(function GanttAxisCaption({
   );
 });
 
-interface GanttAxisCellProps extends PeriodProps {
-  /** The chart coordinate of the parent's left edge. */
-  parentLeft: number;
-  onPress: () => void;
+interface StickyLabelProps {
+  /** The period's frame in chart coordinates. */
+  left: number;
+  width: number;
+  viewport: TimelineViewport;
+  children: ReactNode;
 }
 
-/** A period whose label stays in view for as long as the visible part of the period has room. */
-export function GanttAxisCell(props: GanttAxisCellProps) {
-  const { firstDay, lastDay, zoom, viewport, parentLeft, onPress } = props;
+/** Stays in view for as long as the visible part of its period has room. */
+function StickyLabel({ left, width, viewport, children }: StickyLabelProps) {
   const styles = useStyles();
-  const dates = useDates();
-  const { label, fullDate } = useMemo(
-    () => ({
-      label: getPeriodLabel({ firstDay, lastDay }, zoom, dates),
-      fullDate: dates.formatDate(fromDayNumber(firstDay), "fullDate"),
-    }),
-    [firstDay, lastDay, zoom, dates],
-  );
-  const { left, width } = getRangeFrame({ firstDay, lastDay }, viewport);
-  const todayDay = toDayNumber(dates.today);
-  const isCurrent = firstDay <= todayDay && todayDay <= lastDay;
-
   const labelWidth = useSharedValue(width);
   const stickyStyle = useAnimatedStyle(() => {
     const freeWidth = Math.max(0, width - labelWidth.get()) / 2;
@@ -71,27 +60,65 @@ export function GanttAxisCell(props: GanttAxisCellProps) {
     const offset = clamp(labelX, 0, viewport.width - labelWidth.get()) - labelX;
     return { transform: [{ translateX: clamp(offset, -freeWidth, freeWidth) }] };
   });
+  return (
+    <Animated.View
+      onLayout={({ nativeEvent }) => labelWidth.set(nativeEvent.layout.width)}
+      style={[styles.stickyLabel, stickyStyle]}
+    >
+      {children}
+    </Animated.View>
+  );
+}
 
+interface GanttAxisCellProps extends PeriodProps {
+  /** The chart coordinate of the parent's left edge. */
+  parentLeft: number;
+  onPress: () => void;
+}
+
+export function GanttAxisCell({
+  zoom,
+  viewport,
+  parentLeft,
+  onPress,
+  ...period
+}: GanttAxisCellProps) {
+  const styles = useStyles();
+  const dates = useDates();
+  const text = getPeriodLabel(period, zoom, dates);
+  const { left, width } = getRangeFrame(period, viewport);
+  const todayDay = toDayNumber(dates.today);
+  const isCurrent = period.firstDay <= todayDay && todayDay <= period.lastDay;
+  const isDay = zoom === "day";
+
+  const label = (
+    <View
+      style={[
+        layout.center,
+        styles.label,
+        isCurrent && styles.currentLabel,
+        !isDay && styles.wideLabel,
+      ]}
+    >
+      <Text variant="label" color={isCurrent ? "onPrimary" : "text"} {...TEXT_PROPS}>
+        {text}
+      </Text>
+    </View>
+  );
   return (
     <Touchable
-      aria-label={zoom === "day" ? fullDate : label}
+      aria-label={isDay ? dates.formatDate(fromDayNumber(period.firstDay), "fullDate") : text}
       onPress={onPress}
       style={[styles.cell, { left: left - parentLeft, width }]}
     >
-      {zoom !== "day" && <View style={styles.divider} />}
-      <Animated.View
-        onLayout={({ nativeEvent }) => labelWidth.set(nativeEvent.layout.width)}
-        style={[
-          layout.center,
-          styles.label,
-          isCurrent && styles.currentLabel,
-          zoom !== "day" && [styles.wideLabel, stickyStyle],
-        ]}
-      >
-        <Text variant="label" color={isCurrent ? "onPrimary" : "text"} {...TEXT_PROPS}>
+      {!isDay && <View style={styles.divider} />}
+      {isDay ? (
+        label
+      ) : (
+        <StickyLabel left={left} width={width} viewport={viewport}>
           {label}
-        </Text>
-      </Animated.View>
+        </StickyLabel>
+      )}
     </Touchable>
   );
 }
@@ -115,6 +142,7 @@ const useStyles = createStyleHook((colors) => ({
     backgroundColor: colors.border,
   },
   label: { minWidth: 27, height: 27, borderRadius: RADIUS.pill },
-  wideLabel: { maxWidth: "100%", paddingHorizontal: SPACING.sm },
+  wideLabel: { paddingHorizontal: SPACING.sm },
+  stickyLabel: { maxWidth: "100%" },
   currentLabel: { backgroundColor: colors.primary },
 }));

@@ -13,8 +13,8 @@ import { useRowWindow } from "../../hooks/calendar/useRowWindow";
 import type { Timeline } from "../../hooks/calendar/useTimeline";
 import { ROW_HEIGHT } from "../../lib/calendar/ganttGeometry";
 import { toDayNumber } from "../../lib/dates/calendarDate";
-import type { GanttBar } from "../../types/calendar";
-import { QueryContent } from "../shared/QueryContent";
+import type { GanttBar, RowId } from "../../types/calendar";
+import { QueryError } from "../shared/QueryContent";
 import { RescheduleSheet } from "../shared/RescheduleSheet";
 import { Chip } from "../ui/Chip";
 import { layout } from "../ui/layout";
@@ -29,7 +29,7 @@ const NEAR_ROW_COUNT = 20;
 
 interface GanttChartProps {
   timeline: Timeline;
-  rowIds: readonly string[];
+  rowIds: readonly RowId[];
   todayRowIndex: number;
 }
 
@@ -42,7 +42,8 @@ export function GanttChart({ timeline, rowIds, todayRowIndex }: GanttChartProps)
   const rowWindow = useRowWindow(rowIds, todayRowIndex);
   const navigation = useGanttNavigation(timeline, rowWindow, scrollViewRef);
   const { draftMove, setDraftMove, commitMove, reschedulePrompt } = useBarRescheduling();
-  const criticalPath = useCriticalPath().data;
+  // The bars load first, because both queries share one connection.
+  const criticalPath = useCriticalPath(rowWindow.windowQuery.isSuccess).data;
   const [isPathShown, setIsPathShown] = useState(false);
   const [selectedBar, setSelectedBar] = useState<GanttBar | null>(null);
   const [footerHeight, setFooterHeight] = useState(0);
@@ -128,7 +129,7 @@ export function GanttChart({ timeline, rowIds, todayRowIndex }: GanttChartProps)
       </View>
       {rowWindow.windowQuery.isError && (
         <View style={styles.error}>
-          <QueryContent query={rowWindow.windowQuery}>{() => null}</QueryContent>
+          <QueryError query={rowWindow.windowQuery} />
         </View>
       )}
       {selectedBar && (

@@ -4,6 +4,7 @@ import { getCriticalPath } from "../../services/calendar/getCriticalPath";
 import { getDayTasks } from "../../services/calendar/getDayTasks";
 import { getGanttWindow } from "../../services/calendar/getGanttWindow";
 import { getMonthCounts } from "../../services/calendar/getMonthCounts";
+import type { RowId } from "../../types/calendar";
 import type { CalendarDate } from "../../types/dates";
 import { useAccountQuery } from "../useAccountQuery";
 
@@ -31,14 +32,14 @@ export function useGanttRows() {
   );
 }
 
-export function useGanttWindow(taskIds: readonly string[]) {
+export function useGanttWindow(rowIds: readonly RowId[]) {
   return useAccountQuery(
-    ["calendar", "ganttWindow", taskIds],
-    (context) => getGanttWindow(context, taskIds),
+    ["calendar", "ganttWindow", rowIds],
+    (context) => getGanttWindow(context, rowIds),
     { shouldKeepPreviousData: true, gcTime: 0 },
   );
 }
 
-export function useCriticalPath() {
-  return useAccountQuery(["calendar", "criticalPath"], getCriticalPath);
+export function useCriticalPath(isEnabled: boolean) {
+  return useAccountQuery(["calendar", "criticalPath"], getCriticalPath, { isEnabled });
 }

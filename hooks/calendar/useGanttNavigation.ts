@@ -10,7 +10,7 @@ import { compareRanges, getRangeAround } from "../../lib/calendar/timeline";
 import { fromDayNumber, toDayNumber } from "../../lib/dates/calendarDate";
 import { getErrorMessage } from "../../lib/getErrorMessage";
 import { findRowIndexNearDate } from "../../services/calendar/ganttRows";
-import type { TaskDates } from "../../types/calendar";
+import type { RowId, TaskDates } from "../../types/calendar";
 import type { CalendarDate } from "../../types/dates";
 import type { RowWindow } from "./useRowWindow";
 import type { Timeline } from "./useTimeline";
@@ -18,7 +18,7 @@ import type { Timeline } from "./useTimeline";
 /** Scrolls the Gantt chart's two axes together, so that a jump never ends on an empty area. */
 export function useGanttNavigation(
   { viewport, zoom, scrollToDay }: Timeline,
-  { rowIds, rowIndexById, visibleBars }: RowWindow,
+  { rowIds, findRowIndex, visibleBars }: RowWindow,
   scrollViewRef: RefObject<ScrollView | null>,
 ) {
   const { serviceContext } = useAccount();
@@ -65,9 +65,9 @@ export function useGanttNavigation(
       scrollToDay(toDayRange(dates).firstDay + viewport.width / 3 / viewport.dayWidth);
     }
 
-    function revealTask(task: TaskDates & { id: string }) {
+    function revealTask(task: TaskDates & { rowId: RowId }) {
       revealBar(task);
-      scrollToRow(rowIndexById.get(task.id) ?? 0);
+      scrollToRow(Math.max(0, findRowIndex(task.rowId)));
     }
 
     return { followDay, revealDay, revealToday, revealBar, revealTask };
@@ -76,7 +76,7 @@ export function useGanttNavigation(
     zoom,
     scrollToDay,
     rowIds,
-    rowIndexById,
+    findRowIndex,
     scrollViewRef,
     serviceContext,
     today,

@@ -1,6 +1,8 @@
 import { useMemo, useState } from "react";
 import { useWindowDimensions } from "react-native";
 import { ROW_HEIGHT } from "../../lib/calendar/ganttGeometry";
+import { createIndexFinder } from "../../lib/integerIds";
+import type { RowId } from "../../types/calendar";
 import { useGanttWindow } from "./calendarQueries";
 
 const OVERSCAN_ROW_COUNT = 4;
@@ -8,41 +10,42 @@ const OVERSCAN_ROW_COUNT = 4;
 const PAGE_ROW_COUNT = 15;
 
 /** Keeps the order until a task is added or removed, so that a rescheduled bar stays in its row. */
-function useStableRowOrder(latestRowIds: readonly string[]) {
+function useStableRowOrder(latestRowIds: readonly RowId[]) {
   const [rowIds, setRowIds] = useState(latestRowIds);
-  const rowIndexById = useMemo(() => new Map(rowIds.map((id, index) => [id, index])), [rowIds]);
-  const hasSameTasks = useMemo(
-    () =>
-      latestRowIds.length === rowIndexById.size && latestRowIds.every((id) => rowIndexById.has(id)),
-    [latestRowIds, rowIndexById],
+  const findRowIndex = useMemo(() => createIndexFinder(rowIds), [rowIds]);
+  const hasNewTask = useMemo(
+    () => latestRowIds.some((rowId) => findRowIndex(rowId) < 0),
+    [latestRowIds, findRowIndex],
   );
-  if (!hasSameTasks) setRowIds(latestRowIds);
-  return { rowIds, rowIndexById };
+  if (hasNewTask || latestRowIds.length !== rowIds.length) setRowIds(latestRowIds);
+  return { rowIds, findRowIndex };
 }
 
 /** The Gantt chart's vertical position, and the bars of the rows in and near the viewport. */
-export function useRowWindow(latestRowIds: readonly string[], initialRowIndex: number) {
-  const { rowIds, rowIndexById } = useStableRowOrder(latestRowIds);
+export function useRowWindow(latestRowIds: readonly RowId[], initialRowIndex: number) {
+  const { rowIds, findRowIndex } = useStableRowOrder(latestRowIds);
   const [topIndex, setTopIndex] = useState(initialRowIndex);
-  const [height, setHeight] = useState(useWindowDimensions().height);
+  const screenHeight = useWindowDimensions().height;
+  const [height, setHeight] = useState(screenHeight);
 
   // Each end index is exclusive.
   const visibleEndIndex = topIndex + Math.floor(height / ROW_HEIGHT);
   const startIndex = Math.max(0, topIndex - OVERSCAN_ROW_COUNT);
   const endIndex = visibleEndIndex + OVERSCAN_ROW_COUNT;
   const startPage = Math.max(0, Math.floor(topIndex / PAGE_ROW_COUNT) - 1);
-  const pageCount = Math.ceil(height / ROW_HEIGHT / PAGE_ROW_COUNT) + 3;
+  // `height` changes at the first layout, which would load the bars a second time.
+  const pageCount = Math.round(screenHeight / ROW_HEIGHT / PAGE_ROW_COUNT) + 3;
   const windowQuery = useGanttWindow(
     rowIds.slice(startPage * PAGE_ROW_COUNT, (startPage + pageCount) * PAGE_ROW_COUNT),
   );
 
   const renderedRows = (windowQuery.data?.bars ?? [])
-    .map((bar) => ({ bar, rowIndex: rowIndexById.get(bar.id) ?? -1 }))
+    .map((bar) => ({ bar, rowIndex: findRowIndex(bar.rowId) }))
     .filter(({ rowIndex }) => rowIndex >= startIndex && rowIndex < endIndex);
 
   return {
     rowIds,
-    rowIndexById,
+    findRowIndex,
     topIndex,
     windowQuery,
     renderedRows,

@@ -1,31 +1,40 @@
 import type { ExportTask } from "../../types/spreadsheet";
-import { groupConnectedTasks } from "../calendar/dependencyGraph";
+import { createIndexFinder, groupConnectedIds, type IdPair } from "../integerIds";
 
-type IdPair = readonly [string, string];
+// A task's number is its index in `tasks`. Each pair holds the numbers of two tasks.
 
-function listPairs(tasks: readonly ExportTask[], listTargetIds: (task: ExportTask) => string[]) {
-  return tasks.flatMap((task) =>
-    listTargetIds(task).map((targetId): IdPair => [task.id, targetId]),
-  );
+/** Lists the pairs by level. Each level adds a weaker kind of connection to the one before it. */
+function listPairLevels(tasks: readonly ExportTask[]) {
+  const numberById = new Map(tasks.map((task, taskNumber) => [task.id, taskNumber]));
+  const listPairs = (listTargetIds: (task: ExportTask) => string[]) =>
+    tasks.flatMap((task, taskNumber) =>
+      listTargetIds(task).map((id): IdPair => [taskNumber, numberById.get(id) ?? taskNumber]),
+    );
+
+  const parentPairs = listPairs((task) => (task.parentId ? [task.parentId] : []));
+  const structurePairs = parentPairs.concat(listPairs((task) => task.predecessorIds));
+  const linkPairs = structurePairs.concat(listPairs((task) => task.linkedIds));
+  const allPairs = linkPairs.concat(listDuplicatePairs(tasks));
+  return { linkPairs, pairLevels: [parentPairs, structurePairs, linkPairs, allPairs] };
 }
 
 /** Pairs tasks of equal title and due date, which a later file's import would take for duplicates. */
 function listDuplicatePairs(tasks: readonly ExportTask[]): IdPair[] {
-  const previousIdByKey = new Map<string, string>();
-  return listPairs(tasks, (task) => {
+  const previousNumberByKey = new Map<string, number>();
+  return tasks.flatMap((task, taskNumber): IdPair[] => {
     const key = `${task.dueDate} ${task.title.toLowerCase()}`;
-    const previousId = previousIdByKey.get(key);
-    previousIdByKey.set(key, task.id);
-    return previousId ? [previousId] : [];
+    const previousNumber = previousNumberByKey.get(key);
+    previousNumberByKey.set(key, taskNumber);
+    return previousNumber === undefined ? [] : [[taskNumber, previousNumber]];
   });
 }
 
-/** Returns, in ascending order, each index before which `taskIds` can be cut without splitting a pair. */
-function listCutIndexes(taskIds: readonly string[], pairs: readonly IdPair[]): number[] {
-  const indexById = new Map(taskIds.map((taskId, index) => [taskId, index]));
-  const lastPartnerIndexes = taskIds.map((_, index) => index);
-  for (const [firstId, secondId] of pairs) {
-    const indexes = [indexById.get(firstId) ?? 0, indexById.get(secondId) ?? 0];
+/** Returns, in ascending order, each index before which a cut of `taskNumbers` splits no pair. */
+function listCutIndexes(taskNumbers: readonly number[], pairs: readonly IdPair[]): number[] {
+  const findIndex = createIndexFinder(taskNumbers);
+  const lastPartnerIndexes = taskNumbers.map((_, index) => index);
+  for (const pair of pairs) {
+    const indexes = pair.map(findIndex);
     const lowIndex = Math.min(...indexes);
     lastPartnerIndexes[lowIndex] = Math.max(lastPartnerIndexes[lowIndex] ?? 0, ...indexes);
   }
@@ -43,39 +52,27 @@ function listCutIndexes(taskIds: readonly string[], pairs: readonly IdPair[]): n
 export function splitExport(tasks: readonly ExportTask[], maxTaskCount: number) {
   if (tasks.length <= maxTaskCount) return { parts: [tasks], brokenLinkCount: 0 };
 
-  const parentPairs = listPairs(tasks, (task) => (task.parentId ? [task.parentId] : []));
-  const structurePairs = parentPairs.concat(listPairs(tasks, (task) => task.predecessorIds));
-  const linkPairs = structurePairs.concat(listPairs(tasks, (task) => task.linkedIds));
-  const pairLevels = [
-    parentPairs,
-    structurePairs,
-    linkPairs,
-    linkPairs.concat(listDuplicatePairs(tasks)),
-  ];
+  const { linkPairs, pairLevels } = listPairLevels(tasks);
   // Grouping is stable, so each level's groups stay contiguous inside those of the next.
-  const taskIds = pairLevels.reduce(
-    groupConnectedTasks,
-    tasks.map((task) => task.id),
-  );
-  const cutLevels = pairLevels.map((pairs) => listCutIndexes(taskIds, pairs));
+  const taskNumbers = pairLevels.reduce(groupConnectedIds, [...tasks.keys()]);
+  const cutLevels = pairLevels.map((pairs) => listCutIndexes(taskNumbers, pairs));
 
-  const taskById = new Map(tasks.map((task) => [task.id, task]));
-  const partIndexById = new Map<string, number>();
+  const partIndexByNumber = new Map<number, number>();
   const parts: ExportTask[][] = [];
-  for (let startIndex = 0; startIndex < taskIds.length;) {
+  for (let startIndex = 0; startIndex < taskNumbers.length;) {
     const limitIndex = startIndex + maxTaskCount;
     const endIndex = cutLevels.reduce(
       (fallbackIndex, cutIndexes) =>
         cutIndexes.findLast((index) => index > startIndex && index <= limitIndex) ?? fallbackIndex,
       limitIndex,
     );
-    const partIds = taskIds.slice(startIndex, endIndex);
-    partIds.forEach((taskId) => partIndexById.set(taskId, parts.length));
-    parts.push(partIds.flatMap((taskId) => taskById.get(taskId) ?? []));
+    const partNumbers = taskNumbers.slice(startIndex, endIndex);
+    partNumbers.forEach((taskNumber) => partIndexByNumber.set(taskNumber, parts.length));
+    parts.push(partNumbers.flatMap((taskNumber) => tasks[taskNumber] ?? []));
     startIndex = endIndex;
   }
   const brokenPairs = linkPairs.filter(
-    ([firstId, secondId]) => partIndexById.get(firstId) !== partIndexById.get(secondId),
+    ([first, second]) => partIndexByNumber.get(first) !== partIndexByNumber.get(second),
   );
   return { parts, brokenLinkCount: brokenPairs.length };
 }

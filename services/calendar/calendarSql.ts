@@ -7,6 +7,27 @@ export function buildIsDatedSql({ accountId }: ServiceContext) {
     and tasks.dueDate is not null and tasks.deletedAt is null`;
 }
 
+/** Joins the tasks of `fromTaskId` and `toTaskId` as `predecessor` and `successor`. */
+export function buildDependencyJoinSql({ accountId }: ServiceContext) {
+  return sql`cross join tasks as predecessor
+      on predecessor.accountId = ${accountId} and predecessor.id = fromTaskId
+    cross join tasks as successor on successor.accountId = ${accountId} and successor.id = toTaskId`;
+}
+
+/** The `from` and `where` clauses for all of the account's dependencies, with their two tasks. */
+export function buildFromDependenciesSql(context: ServiceContext) {
+  return sql`from relations ${buildDependencyJoinSql(context)}
+    where relations.accountId = ${context.accountId} and toTaskId is not null
+      and kind = 'dependency'`;
+}
+
+/** Evaluates to the JSON of the task's `TaskDates`, or to null if it has no due date. */
+export function buildTaskDatesSql(tableAlias: string) {
+  const task = sql.id(tableAlias);
+  return sql`iif(${task}.dueDate is null, null,
+    json_object('startDate', ${task}.startDate, 'dueDate', ${task}.dueDate))`;
+}
+
 /** Runs a query whose only value is a JSON array, which is read far faster than as many rows. */
 export async function selectJsonArray<Item>(
   { database }: ServiceContext,

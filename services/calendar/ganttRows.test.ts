@@ -1,5 +1,5 @@
 import { addDays } from "../../lib/dates/calendarDate";
-import { addAccount, addTask, createTestAccount } from "../../tests/support/services";
+import { addAccount, addTask, createTestAccount, listRowIds } from "../../tests/support/services";
 import { deleteTasks } from "../tasks/recycleBin";
 import { findRowIndexNearDate, listGanttRowIds } from "./ganttRows";
 
@@ -12,7 +12,9 @@ test("orders rows by first day, with a successor right below its predecessor", a
     predecessorIds: [predecessorId],
   });
 
-  expect(await listGanttRowIds(context)).toEqual([predecessorId, successorId, otherId]);
+  expect(await listGanttRowIds(context)).toEqual(
+    await listRowIds(context, [predecessorId, successorId, otherId]),
+  );
 });
 
 test("undated, repeating and deleted tasks, and those of other accounts, have no row", async () => {

@@ -1,45 +1,43 @@
 import { sql } from "kysely";
 import { findLongestChain } from "../../lib/calendar/dependencyGraph";
 import { countTaskDays } from "../../lib/calendar/taskDates";
-import type { DependencyEdge, TaskDates } from "../../types/calendar";
+import type { DependencyEdge, RowId, TaskDates } from "../../types/calendar";
 import type { ServiceContext } from "../context";
-import { toSqlList } from "../database/statements";
-import { getTaskRow } from "../tasks/taskRows";
-import { IS_OPEN_SQL } from "../tasks/taskSql";
-import { selectJsonArray } from "./calendarSql";
-
-type DatedTask = TaskDates & { id: string };
+import { getTaskRow, selectTasks } from "../tasks/taskRows";
+import { buildFromDependenciesSql, buildTaskDatesSql, selectJsonArray } from "./calendarSql";
 
 export interface CriticalPath {
   /** In dependency order. */
   taskIds: string[];
   dayCount: number;
   firstTitle: string;
-  firstDatedTask: DatedTask;
+  firstDatedTask: TaskDates & { rowId: RowId };
+}
+
+interface DatedEdge extends DependencyEdge {
+  predecessorDates: TaskDates | null;
+  successorDates: TaskDates | null;
 }
 
 function listOpenEdges(context: ServiceContext) {
-  return selectJsonArray<DependencyEdge>(
+  return selectJsonArray<DatedEdge>(
     context,
-    sql`select json_group_array(json_object('predecessorId', fromTaskId, 'successorId', toTaskId))
-      from tasks
-      cross join relations on relations.accountId = tasks.accountId and fromTaskId = tasks.id
-        and kind = 'dependency'
-      cross join tasks as successor
-        on successor.accountId = tasks.accountId and successor.id = toTaskId
-      where tasks.accountId = ${context.accountId} and ${IS_OPEN_SQL}
+    sql`select json_group_array(json_object(
+        'predecessorId', fromTaskId, 'predecessorDates', ${buildTaskDatesSql("predecessor")},
+        'successorId', toTaskId, 'successorDates', ${buildTaskDatesSql("successor")}))
+      ${buildFromDependenciesSql(context)}
+        and predecessor.status = 'open' and predecessor.deletedAt is null
         and successor.status = 'open' and successor.deletedAt is null
-        and tasks.occurrenceDate is null and successor.occurrenceDate is null`,
+        and predecessor.occurrenceDate is null and successor.occurrenceDate is null`,
   );
 }
 
-function listDatedTasks(context: ServiceContext, taskIds: readonly string[]) {
-  return selectJsonArray<DatedTask>(
-    context,
-    sql`select json_group_array(json_object('id', id, 'startDate', startDate, 'dueDate', dueDate))
-      from ${toSqlList(taskIds)} as task cross join tasks
-      where accountId = ${context.accountId} and id = task.value and dueDate is not null`,
-  );
+function getDatedTask(context: ServiceContext, taskId: string) {
+  return selectTasks(context)
+    .select([sql<RowId>`rowid`.as("rowId"), "startDate", "dueDate"])
+    .where("id", "=", taskId)
+    .$narrowType<TaskDates>()
+    .executeTakeFirstOrThrow();
 }
 
 /**
@@ -48,14 +46,15 @@ function listDatedTasks(context: ServiceContext, taskIds: readonly string[]) {
  */
 export async function getCriticalPath(context: ServiceContext): Promise<CriticalPath | null> {
   const edges = await listOpenEdges(context);
-  const linkedIds = new Set(edges.flatMap((edge) => [edge.predecessorId, edge.successorId]));
-  const datedTasks = await listDatedTasks(context, [...linkedIds]);
-  const dayCountById = new Map(datedTasks.map((task) => [task.id, countTaskDays(task)]));
+  const dayCountById = new Map<string, number>();
+  for (const { predecessorId, predecessorDates, successorId, successorDates } of edges) {
+    if (predecessorDates) dayCountById.set(predecessorId, countTaskDays(predecessorDates));
+    if (successorDates) dayCountById.set(successorId, countTaskDays(successorDates));
+  }
 
   const chain = findLongestChain(edges, dayCountById);
   const firstDatedId = chain?.taskIds.find((taskId) => dayCountById.has(taskId));
-  const firstDatedTask = datedTasks.find((task) => task.id === firstDatedId);
-  if (!chain?.taskIds[0] || !firstDatedTask) return null;
+  if (!chain?.taskIds[0] || !firstDatedId) return null;
   const { title } = await getTaskRow(context, chain.taskIds[0]);
-  return { ...chain, firstTitle: title, firstDatedTask };
+  return { ...chain, firstTitle: title, firstDatedTask: await getDatedTask(context, firstDatedId) };
 }

@@ -1,9 +1,19 @@
-import { addTask, createDependentTasks, createTestAccount } from "../../tests/support/services";
+import {
+  addAccount,
+  addTask,
+  createDependentTasks,
+  createTestAccount,
+  listRowIds,
+} from "../../tests/support/services";
 import { setTimeZone } from "../../tests/support/timeZone";
 import { createRowKey } from "../context";
 import { completeTask } from "../tasks/completion";
 import { deleteTasks } from "../tasks/recycleBin";
 import { getGanttWindow } from "./getGanttWindow";
+
+async function getWindowOfTasks(context, taskIds) {
+  return getGanttWindow(context, await listRowIds(context, taskIds));
+}
 
 test("gives each bar the status of its task", async () => {
   const { context, predecessorId, successorId } = await createDependentTasks();
@@ -11,7 +21,7 @@ test("gives each bar the status of its task", async () => {
   const doneId = await addTask(context, "Done", { dueDate: "2027-01-11" });
   await completeTask(context, doneId);
 
-  const { bars } = await getGanttWindow(context, [predecessorId, successorId, overdueId, doneId]);
+  const { bars } = await getWindowOfTasks(context, [predecessorId, successorId, overdueId, doneId]);
 
   expect(bars.map((bar) => bar.status)).toEqual(["open", "blocked", "overdue", "done"]);
 });
@@ -22,7 +32,7 @@ test("a bar has the progress of its subtasks", async () => {
   await completeTask(context, await addTask(context, "Socks", { parentId: taskId }));
   await addTask(context, "Shoes", { parentId: taskId });
 
-  expect((await getGanttWindow(context, [taskId])).bars).toMatchObject([
+  expect((await getWindowOfTasks(context, [taskId])).bars).toMatchObject([
     { stepCount: 2, doneStepCount: 1 },
   ]);
 });
@@ -40,7 +50,7 @@ test("only milestone entries are on a bar, on their local date", async () => {
   }));
   await context.database.insertInto("logEntries").values(entries).execute();
 
-  const { bars } = await getGanttWindow(context, [taskId]);
+  const { bars } = await getWindowOfTasks(context, [taskId]);
 
   expect(bars[0].milestones).toMatchObject([{ text: "milestone", date: "2027-01-11" }]);
 });
@@ -48,7 +58,7 @@ test("only milestone entries are on a bar, on their local date", async () => {
 test("includes a dependency whose other task is outside the window", async () => {
   const { context, predecessorId, successorId } = await createDependentTasks();
 
-  expect((await getGanttWindow(context, [successorId])).dependencies).toMatchObject([
+  expect((await getWindowOfTasks(context, [successorId])).dependencies).toMatchObject([
     { predecessorId, successorId, isOpen: true },
   ]);
 });
@@ -57,5 +67,13 @@ test("leaves out a dependency on a deleted task", async () => {
   const { context, predecessorId, successorId } = await createDependentTasks();
   await deleteTasks(context, [predecessorId]);
 
-  expect((await getGanttWindow(context, [successorId])).dependencies).toEqual([]);
+  expect((await getWindowOfTasks(context, [successorId])).dependencies).toEqual([]);
+});
+
+test("the rowId of another account's task has no bar", async () => {
+  const { context, deviceContext } = await createTestAccount();
+  const { context: otherContext } = await addAccount(deviceContext, "Q");
+  const rowIds = await listRowIds(otherContext, [await addTask(otherContext, "Private")]);
+
+  expect((await getGanttWindow(context, rowIds)).bars).toEqual([]);
 });

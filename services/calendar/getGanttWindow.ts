@@ -1,13 +1,13 @@
 import { sql } from "kysely";
 import { groupBy } from "../../lib/collections";
 import { toCalendarDate } from "../../lib/dates/localTime";
-import type { GanttBar, GanttDependency } from "../../types/calendar";
+import type { GanttBar, GanttDependency, RowId } from "../../types/calendar";
 import type { Instant } from "../../types/dates";
 import type { TaskSummary } from "../../types/tasks";
 import type { ServiceContext } from "../context";
 import { toSqlList } from "../database/statements";
 import { listTaskSummaries } from "../tasks/taskSummaries";
-import { selectJsonArray } from "./calendarSql";
+import { buildDependencyJoinSql, buildTaskDatesSql, selectJsonArray } from "./calendarSql";
 
 function getBarStatus(task: TaskSummary): GanttBar["status"] {
   if (task.isDone) return "done";
@@ -35,31 +35,41 @@ function listDependencies(context: ServiceContext, taskIds: readonly string[]) {
     sql`select json_group_array(json_object(
         'predecessorId', predecessor.id,
         'successorId', successor.id,
-        'predecessorDates',
-          json_object('startDate', predecessor.startDate, 'dueDate', predecessor.dueDate),
-        'successorDates',
-          json_object('startDate', successor.startDate, 'dueDate', successor.dueDate),
+        'predecessorRowId', predecessor.rowid,
+        'successorRowId', successor.rowid,
+        'predecessorDates', ${buildTaskDatesSql("predecessor")},
+        'successorDates', ${buildTaskDatesSql("successor")},
         'isOpen',
           json(iif(predecessor.status = 'open' and successor.status = 'open', 'true', 'false'))))
       from (${selectEdges("fromTaskId")} union ${selectEdges("toTaskId")})
-      cross join tasks as predecessor
-        on predecessor.accountId = ${accountId} and predecessor.id = fromTaskId
-      cross join tasks as successor
-        on successor.accountId = ${accountId} and successor.id = toTaskId
+      ${buildDependencyJoinSql(context)}
       where predecessor.dueDate is not null and predecessor.deletedAt is null
         and successor.dueDate is not null and successor.deletedAt is null`,
   );
 }
 
-/** Loads the bars of the rows `taskIds`, and their dependencies on or from any dated task. */
-export async function getGanttWindow(context: ServiceContext, taskIds: readonly string[]) {
+async function loadRowIdsByTaskId(context: ServiceContext, rowIds: readonly RowId[]) {
+  const entries = await selectJsonArray<[string, RowId]>(
+    context,
+    sql`select json_group_array(json_array(tasks.id, tasks.rowid))
+      from ${toSqlList(rowIds)} as requested cross join tasks on tasks.rowid = requested.value
+      where accountId = ${context.accountId}`,
+  );
+  return new Map(entries);
+}
+
+/** Loads the bars of `rowIds`, and their dependencies on or from any dated task. */
+export async function getGanttWindow(context: ServiceContext, rowIds: readonly RowId[]) {
+  const rowIdByTaskId = await loadRowIdsByTaskId(context, rowIds);
+  const taskIds = [...rowIdByTaskId.keys()];
   const tasks = await listTaskSummaries(context, taskIds);
   const milestonesByTaskId = groupBy(await listMilestones(context, taskIds), (row) => row.taskId);
 
   const bars = tasks.flatMap((task): GanttBar[] => {
     const { id, title, startDate, dueDate, blockerTitle, stepCount, doneStepCount } = task;
-    if (!dueDate) return [];
-    const fields = { id, title, startDate, dueDate, blockerTitle, stepCount, doneStepCount };
+    const rowId = rowIdByTaskId.get(id);
+    if (!dueDate || !rowId) return [];
+    const fields = { id, rowId, title, startDate, dueDate, blockerTitle, stepCount, doneStepCount };
     return [
       { ...fields, status: getBarStatus(task), milestones: milestonesByTaskId.get(id) ?? [] },
     ];

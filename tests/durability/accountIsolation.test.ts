@@ -28,7 +28,7 @@ import { createSeededAccount, pickTargets, WRITE_ACTIONS } from "./writeActions"
 
 /** Returns what each screen shows of the account. */
 async function readScreens(context) {
-  const datedIds = await listGanttRowIds(context);
+  const ganttWindow = await getGanttWindow(context, await listGanttRowIds(context));
   return Promise.all([
     getTaskList(context),
     getTaskList(context, { filter: { tagPath: "home" } }),
@@ -39,7 +39,7 @@ async function readScreens(context) {
     loadGraph(context),
     getMonthCounts(context, "2027-01-01"),
     getDayTasks(context, "2027-01-12"),
-    getGanttWindow(context, datedIds),
+    ganttWindow,
     getCriticalPath(context),
     getFocusStatistics(context),
     getFocusHistory(context, 40),
@@ -47,7 +47,7 @@ async function readScreens(context) {
     listConversations(context),
     listExportTasks(context),
     buildSummary(context, { kind: "question", text: "Which target is due this week?" }),
-    ...datedIds.flatMap((taskId) => [
+    ...ganttWindow.bars.flatMap(({ id: taskId }) => [
       getTaskDetail(context, taskId),
       listActivity(context, taskId, 40),
     ]),

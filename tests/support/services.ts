@@ -6,6 +6,7 @@ import { createAccount } from "../../services/accounts/createAccount";
 import { openDatabase } from "../../services/database/openDatabase";
 import { getTaskList } from "../../services/tasks/getTaskList";
 import { createTask } from "../../services/tasks/saveTask";
+import { selectTasks } from "../../services/tasks/taskRows";
 
 export const TEST_PASSWORD = "correct horse";
 
@@ -54,6 +55,12 @@ export async function createDependentTasks() {
   const predecessorId = await addTask(account.context, "A");
   const successorId = await addTask(account.context, "B", { predecessorIds: [predecessorId] });
   return { ...account, predecessorId, successorId };
+}
+
+/** Returns SQLite's `rowid` of each task, in the order of `taskIds`. */
+export async function listRowIds(context, taskIds) {
+  const rows = await selectTasks(context).select(["id", "rowid"]).execute();
+  return taskIds.map((taskId) => rows.find((row) => row.id === taskId).rowid);
 }
 
 export async function getTitlesBySection(context, request) {
