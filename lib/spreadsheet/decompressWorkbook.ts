@@ -1,7 +1,7 @@
-import { strFromU8, Unzip, UnzipInflate, unzipSync, type UnzipFileInfo } from "fflate";
+import { strFromU8, Unzip, UnzipInflate, unzipSync, zipSync, type UnzipFileInfo } from "fflate";
 import { HEADER_SEARCH_ROW_COUNT, MAX_IMPORT_ROW_COUNT } from "../../constants/spreadsheet";
 import { AppError } from "../AppError";
-import { writeStoredZip } from "./writeStoredZip";
+import { assertEqualChecksums } from "./zipChecksums";
 
 const MEGABYTE = 1024 * 1024;
 /** From this much XML on, rows are counted before the workbook is decompressed as a whole. */
@@ -69,5 +69,7 @@ export function decompressWorkbook(bytes: Uint8Array): Uint8Array {
     const message = `contentBytes ${contentBytes} exceeds ${MAX_CONTENT_BYTES}`;
     throw new AppError("spreadsheet.errors.tooMuchContent", message);
   }
-  return writeStoredZip(unzipSync(bytes, { filter: isNeededEntry }));
+  const decompressedBytes = zipSync(unzipSync(bytes, { filter: isNeededEntry }), { level: 0 });
+  assertEqualChecksums(bytes, decompressedBytes);
+  return decompressedBytes;
 }

@@ -1,3 +1,4 @@
+import fc from "fast-check";
 import { strFromU8, strToU8, unzipSync, zipSync } from "fflate";
 import { utils } from "xlsx";
 import {
@@ -7,6 +8,7 @@ import {
   parseTitles,
   readSample,
 } from "../../tests/support/spreadsheet";
+import { readImportFile } from "./readImportFile";
 
 const buildTitleRows = (rowCount) => [
   ["title"],
@@ -143,4 +145,27 @@ test("reads a formatted number as the spreadsheet shows it", () => {
   const workbook = buildWorkbook({ Tasks: [["title"], [{ t: "n", v: 7, z: "000" }]] });
 
   expect(parseTitles(workbook)).toEqual(["007"]);
+});
+
+test("a workbook with one changed byte is refused or gives the same rows", () => {
+  const cleanBytes = readSample("clean.xlsx");
+  const expectedTables = readImportFile(cleanBytes).tables;
+  const offsetArbitrary = fc.noBias(fc.nat(cleanBytes.length - 1));
+
+  const property = fc.property(
+    offsetArbitrary,
+    fc.integer({ min: 1, max: 255 }),
+    (offset, mask) => {
+      const bytes = Uint8Array.from(cleanBytes);
+      bytes[offset] ^= mask;
+      let tables;
+      try {
+        tables = readImportFile(bytes).tables;
+      } catch (error) {
+        return void expect(error).toMatchObject({ messageKey: "spreadsheet.errors.unreadable" });
+      }
+      expect(tables).toEqual(expectedTables);
+    },
+  );
+  fc.assert(property, { seed: 20270112, numRuns: 400 });
 });
