@@ -1,5 +1,4 @@
 import { lightFormat } from "date-fns/lightFormat";
-import { parseISO } from "date-fns/parseISO";
 import type { CalendarDate, Instant, TimeOfDay } from "../../types/dates";
 
 // Conversions between instants and the wall clock of the device's current time zone.
@@ -16,7 +15,7 @@ export function toTimeOfDay(instant: Date | Instant): TimeOfDay {
 }
 
 export function toLocalDateTime(date: CalendarDate, time: TimeOfDay = "00:00"): Date {
-  return parseISO(`${date}T${time}`);
+  return new Date(`${date}T${time}`);
 }
 
 export function getDayStartInstant(date: CalendarDate): Instant {

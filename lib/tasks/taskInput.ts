@@ -41,6 +41,9 @@ export const taskInputSchema = z.object({
   attachments: z.array(attachmentSchema),
 });
 
+/** An import validates thousands of rows. Compiling on first use keeps it out of the app's startup. */
+const compiledInputSchema = z.lazy(() => z.compile(taskInputSchema));
+
 export type TaskInput = z.infer<typeof taskInputSchema>;
 
 export const DEFAULT_TASK_INPUT: TaskInput = {
@@ -66,7 +69,7 @@ export const DEFAULT_TASK_INPUT: TaskInput = {
 
 /** Validates `input` and resolves its schedule. Throws an `AppError` that names the field. */
 export function resolveTaskInput(input: TaskInput, today: CalendarDate): TaskInput {
-  const parsedInput = parseInput(taskInputSchema, input);
+  const parsedInput = parseInput(compiledInputSchema, input);
   const schedule = resolveSchedule(parsedInput, today);
   const { startDate, dueDate } = schedule;
   if (startDate && dueDate && startDate > dueDate) {
