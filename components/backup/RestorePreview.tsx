@@ -26,7 +26,7 @@ interface RestorePreviewProps {
 }
 
 export function RestorePreview({ summary, currentTaskCount }: RestorePreviewProps) {
-  const { t, i18n } = useTranslation();
+  const { t } = useTranslation();
   return (
     <>
       <View style={styles.tiles}>
@@ -52,7 +52,7 @@ export function RestorePreview({ summary, currentTaskCount }: RestorePreviewProp
             key={countName}
             icon={icon}
             title={t(`backup.restore.counts.${countName}`)}
-            trailing={<Text color="hint">{summary[countName].toLocaleString(i18n.language)}</Text>}
+            trailing={<Text color="hint">{t("common.number", { value: summary[countName] })}</Text>}
           />
         ))}
       </DividedList>

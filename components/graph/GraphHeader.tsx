@@ -28,7 +28,7 @@ interface GraphHeaderProps {
 }
 
 export function GraphHeader({ graph, selectedKinds, ...props }: GraphHeaderProps) {
-  const { t, i18n } = useTranslation();
+  const { t } = useTranslation();
   const colors = useColors();
   const taskCount = graph?.nodes.filter((node) => node.kind === "task").length ?? 0;
 
@@ -43,8 +43,8 @@ export function GraphHeader({ graph, selectedKinds, ...props }: GraphHeaderProps
   function describeTruncation({ omittedTaskCount }: Graph): string {
     if (omittedTaskCount === 0) return t("graph.truncatedNeighbors");
     return t("graph.truncatedTasks", {
-      shownCount: taskCount.toLocaleString(i18n.language),
-      totalCount: (taskCount + omittedTaskCount).toLocaleString(i18n.language),
+      shownCount: taskCount,
+      totalCount: taskCount + omittedTaskCount,
     });
   }
 

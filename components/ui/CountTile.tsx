@@ -6,10 +6,10 @@ import { Text } from "./Text";
 
 /** A large number above its label. A count of zero is neutral, whatever the `tone`. */
 export function CountTile({ count, label, tone }: { count: number; label: string; tone: Tone }) {
-  const { i18n } = useTranslation();
+  const { t } = useTranslation();
   const colors = useColors();
   const { color, tint } = TONES[count > 0 ? tone : "neutral"];
-  const countText = count.toLocaleString(i18n.language);
+  const countText = t("common.number", { value: count });
   return (
     <View
       accessible

@@ -1,5 +1,6 @@
 import ChevronDown from "lucide-react-native/icons/chevron-down";
 import ChevronRight from "lucide-react-native/icons/chevron-right";
+import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { MIN_TOUCH_SIZE, SPACING } from "../../constants/design/tokens";
 import { Badge } from "./Badge";
@@ -21,6 +22,7 @@ interface SectionTitleProps {
 
 export function SectionTitle(props: SectionTitleProps) {
   const { title, count, isDanger, action, isCollapsed, onToggle } = props;
+  const { t } = useTranslation();
   const heading = (
     <>
       <Text
@@ -33,7 +35,10 @@ export function SectionTitle(props: SectionTitleProps) {
         {title}
       </Text>
       {count !== undefined && (
-        <Badge label={String(count)} tone={isDanger ? "danger" : "neutral"} />
+        <Badge
+          label={t("common.number", { value: count })}
+          tone={isDanger ? "danger" : "neutral"}
+        />
       )}
     </>
   );

@@ -61,9 +61,9 @@ export const accounts = {
     recoveryCodeRequired: "Enter your recovery code",
     wrongPassword: "Wrong password",
     wrongRecoveryCode: "This isn’t the account’s recovery code",
-    retryInSeconds_one: "Too many attempts. Try again in {{count}} second.",
-    retryInSeconds_other: "Too many attempts. Try again in {{count}} seconds.",
-    retryInMinutes_one: "Too many attempts. Try again in {{count}} minute.",
-    retryInMinutes_other: "Too many attempts. Try again in {{count}} minutes.",
+    retryInSeconds_one: "Too many attempts. Try again in {{count, number}} second.",
+    retryInSeconds_other: "Too many attempts. Try again in {{count, number}} seconds.",
+    retryInMinutes_one: "Too many attempts. Try again in {{count, number}} minute.",
+    retryInMinutes_other: "Too many attempts. Try again in {{count, number}} minutes.",
   },
 };

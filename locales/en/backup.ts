@@ -3,8 +3,8 @@ import { BACKUP_SUGGESTION_DAY_COUNT, RESTORE_COPY_RETENTION_DAYS } from "../../
 export const backup = {
   title: "Back up",
   never: "Never",
-  daysAgo_one: "{{count}} day ago",
-  daysAgo_other: "{{count}} days ago",
+  daysAgo_one: "{{count, number}} day ago",
+  daysAgo_other: "{{count, number}} days ago",
   lastSaved: "Last backup: {{date}}",
   neverSaved: "No backup yet",
   introduction:
@@ -17,8 +17,9 @@ export const backup = {
   creating: "Making your backup…",
   keepOpen: "Keep Daylace open until this finishes",
   saved: "Backup saved",
-  missingFiles_one: "The backup lacks {{count}} attachment that’s no longer on this phone",
-  missingFiles_other: "The backup lacks {{count}} attachments that are no longer on this phone",
+  missingFiles_one: "The backup lacks {{count, number}} attachment that’s no longer on this phone",
+  missingFiles_other:
+    "The backup lacks {{count, number}} attachments that are no longer on this phone",
   suggestion: {
     title: "Back up your tasks",
     message: `Over ${BACKUP_SUGGESTION_DAY_COUNT} days of changes aren’t backed up`,
@@ -50,7 +51,7 @@ export const backup = {
   },
   copy: {
     title: "Your replaced data",
-    summary_one: "{{count}} task · {{date}}",
+    summary_one: "{{count, number}} task · {{date}}",
     summary_other: "{{count, number}} tasks · {{date}}",
     undo: "Bring it back",
     undoTitle: "Bring back the replaced data?",

@@ -13,6 +13,7 @@ export const common = {
   done: "Done",
   edit: "Edit",
   increase: "Increase {{label}}",
+  number: "{{value, number}}",
   listSeparator: ", ",
   loading: "Loading",
   more: "More",

@@ -9,8 +9,8 @@ export const focus = {
     shortBreak: "Session {{sessionNumber}} of {{sessionCount}}",
     longBreak: "Session {{sessionNumber}} of {{sessionCount}} · long break next",
   },
-  sessionCount_one: "{{count}} session",
-  sessionCount_other: "{{count}} sessions",
+  sessionCount_one: "{{count, number}} session",
+  sessionCount_other: "{{count, number}} sessions",
   duration: {
     minutes: "{{minutes}}m",
     hours: "{{hours}}h",
@@ -35,7 +35,7 @@ export const focus = {
   endEarly: {
     title: "End this session early?",
     message_one: "The minute so far won’t count toward your totals.",
-    message_other: "The {{count}} minutes so far won’t count toward your totals.",
+    message_other: "The {{count, number}} minutes so far won’t count toward your totals.",
     stop: "Stop focus",
     skip: "Take the break",
     cancel: "Keep going",
@@ -61,8 +61,8 @@ export const focus = {
   statistics: {
     week: "This week",
     streak: "Streak",
-    dayCount_one: "{{count}} day",
-    dayCount_other: "{{count}} days",
+    dayCount_one: "{{count, number}} day",
+    dayCount_other: "{{count, number}} days",
     chart: "Focus time in the last 30 days",
     emptyChart: "Finish a session to start your chart",
     noFocus: "No focus",
@@ -70,7 +70,7 @@ export const focus = {
   history: {
     title: "Focus history",
     noTask: "No task",
-    stoppedCount: "{{count}} stopped early",
+    stoppedCount: "{{count, number}} stopped early",
     emptyTitle: "No focus sessions yet",
     emptyMessage: "Your sessions will be listed here by day and task.",
   },

@@ -17,8 +17,8 @@ export const recycleBin = {
   emptyBin: {
     action: "Empty",
     title: "Empty the recycle bin?",
-    message_one: "{{count}} task will be gone for good.",
-    message_other: "{{count}} tasks will be gone for good.",
+    message_one: "{{count, number}} task will be gone for good.",
+    message_other: "{{count, number}} tasks will be gone for good.",
     confirm: "Empty bin",
     done: "Recycle bin emptied",
   },

@@ -1,7 +1,7 @@
 export const settings = {
   title: "Settings",
   account: "Account",
-  accountUsage_one: "{{count}} task · {{size}} on this phone",
+  accountUsage_one: "{{count, number}} task · {{size}} on this phone",
   accountUsage_other: "{{count, number}} tasks · {{size}} on this phone",
   on: "On",
   off: "Off",

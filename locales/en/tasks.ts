@@ -68,9 +68,9 @@ export const tasks = {
     waitsFor: "Waits for {{title}}",
     subtaskOf: "Subtask of {{title}}",
     steps: "{{doneCount}} of {{totalCount}} steps done",
-    attachments_one: "{{count}} attachment",
-    attachments_other: "{{count}} attachments",
-    unblocks: "Unblocks {{count}}",
+    attachments_one: "{{count, number}} attachment",
+    attachments_other: "{{count, number}} attachments",
+    unblocks: "Unblocks {{count, number}}",
   },
   actions: {
     complete: "Complete",
@@ -86,7 +86,7 @@ export const tasks = {
     unpinned: "Task unpinned",
     skipped: "Occurrence skipped",
     deleted_one: "Moved to the recycle bin",
-    deleted_other: "{{count}} tasks moved to the recycle bin",
+    deleted_other: "{{count, number}} tasks moved to the recycle bin",
   },
   override: {
     title: "This task is still blocked",
@@ -95,8 +95,8 @@ export const tasks = {
   },
   openSubtasks: {
     title: "Complete the subtasks too?",
-    message_one: "“{{title}}” has {{count}} open subtask.",
-    message_other: "“{{title}}” has {{count}} open subtasks.",
+    message_one: "“{{title}}” has {{count, number}} open subtask.",
+    message_other: "“{{title}}” has {{count, number}} open subtasks.",
     completeAll: "Complete all",
     onlyThis: "Only this task",
   },

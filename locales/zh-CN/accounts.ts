@@ -61,7 +61,7 @@ export const accounts: Translation<Messages["accounts"]> = {
     recoveryCodeRequired: "请输入恢复码",
     wrongPassword: "密码错误",
     wrongRecoveryCode: "恢复码不正确",
-    retryInSeconds_other: "尝试次数过多，请 {{count}} 秒后再试。",
-    retryInMinutes_other: "尝试次数过多，请 {{count}} 分钟后再试。",
+    retryInSeconds_other: "尝试次数过多，请 {{count, number}} 秒后再试。",
+    retryInMinutes_other: "尝试次数过多，请 {{count, number}} 分钟后再试。",
   },
 };

@@ -39,7 +39,7 @@ export const assistant: Translation<Messages["assistant"]> = {
     deleteMessage: "由它创建的任务会保留。此操作无法撤销。",
   },
   payload: {
-    sharedCount_other: "已发送 {{count}} 个任务",
+    sharedCount_other: "已发送 {{count, number}} 项任务",
     action: "查看发送内容",
     title: "发送的内容",
     subtitle: "除此之外，只发送了你保存的密钥（如果有）。",
@@ -49,14 +49,14 @@ export const assistant: Translation<Messages["assistant"]> = {
   split: {
     action: "用助手拆分",
     request: "拆分“{{title}}”",
-    introduction_other: "可以分成 {{count}} 步，请勾选要添加的步骤。",
+    introduction_other: "可以分成 {{count, number}} 步，请勾选要添加的步骤。",
     noSteps: "这条回复里没有可添加的步骤。请重新拆分，或换一个模型。",
     editStep: "编辑第 {{number}} 步",
     stepTitle: "标题",
     stepNotes: "备注",
     isSequential: "每一步等待上一步完成",
-    add_other: "添加 {{count}} 个子任务",
-    added_other: "已添加 {{count}} 个子任务",
+    add_other: "添加 {{count, number}} 个子任务",
+    added_other: "已添加 {{count, number}} 个子任务",
     taskDeleted: "这个任务已被删除，无法添加步骤。",
   },
   history: {

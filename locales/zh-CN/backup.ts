@@ -4,7 +4,7 @@ import type { Messages, Translation } from "../types";
 export const backup: Translation<Messages["backup"]> = {
   title: "备份",
   never: "从未备份",
-  daysAgo_other: "{{count}} 天前",
+  daysAgo_other: "{{count, number}} 天前",
   lastSaved: "上次备份：{{date}}",
   neverSaved: "还没有备份",
   introduction: "任务、备注、附件和历史记录都会存进一个文件。请在这部手机以外也留一份。",
@@ -16,7 +16,7 @@ export const backup: Translation<Messages["backup"]> = {
   creating: "正在备份…",
   keepOpen: "完成前请不要离开 Daylace",
   saved: "备份已保存",
-  missingFiles_other: "有 {{count}} 个附件已不在这部手机上，未能写入备份",
+  missingFiles_other: "有 {{count, number}} 个附件已不在这部手机上，未能写入备份",
   suggestion: {
     title: "备份你的任务",
     message: `有改动已超过 ${BACKUP_SUGGESTION_DAY_COUNT} 天未备份`,
@@ -29,7 +29,7 @@ export const backup: Translation<Messages["backup"]> = {
     chooseAnother: "选择其他文件",
     checking: "正在检查文件…",
     confirmTitle: "恢复这份备份？",
-    backupTasks_other: "个任务将被恢复",
+    backupTasks_other: "项任务将被恢复",
     replacedTasks_other: "个现有任务将被替换",
     counts: {
       logEntryCount: "日志",
@@ -45,7 +45,7 @@ export const backup: Translation<Messages["backup"]> = {
   },
   copy: {
     title: "被替换的数据",
-    summary_other: "{{count, number}} 个任务 · {{date}}",
+    summary_other: "{{count, number}} 项任务 · {{date}}",
     undo: "找回这些数据",
     undoTitle: "找回被替换的数据？",
     undoMessage: `账户里现有的内容会保留 ${RESTORE_COPY_RETENTION_DAYS} 天，你可以再换回来。`,

@@ -3,16 +3,16 @@ import type { Messages, Translation } from "../types";
 export const calendar: Translation<Messages["calendar"]> = {
   views: { month: "月历", gantt: "甘特图" },
   month: {
-    total_other: "本月 {{count}} 项任务",
-    taskCount_other: "{{count}} 项任务",
-    overdueCount: "{{count}} 项已逾期",
+    total_other: "本月 {{count, number}} 项任务",
+    taskCount_other: "{{count, number}} 项任务",
+    overdueCount: "{{count, number}} 项已逾期",
     emptyTitle: "这一天没有任务",
     emptyMessage: "添加一项任务，或看看别的日期。",
   },
   gantt: {
     zoomLevels: { day: "日", week: "周", month: "月", quarter: "季", year: "年" },
     statuses: { open: "待办", blocked: "等待中", overdue: "已逾期", done: "已完成" },
-    dayCount_other: "{{count}} 天",
+    dayCount_other: "{{count, number}} 天",
     milestone: "里程碑，{{date}}",
     conflict: "开始日期早于前置任务的截止日期",
     emptyTitle: "还没有带日期的任务",
@@ -28,17 +28,17 @@ export const calendar: Translation<Messages["calendar"]> = {
   },
   criticalPath: {
     title: "关键路径",
-    summary_other: "{{count}} 项任务在等待“{{title}}”",
+    summary_other: "{{count, number}} 项任务在等待“{{title}}”",
     show: "显示",
     hide: "隐藏",
   },
   reschedule: {
     title_other: "顺延后续任务吗？",
-    taskChanged_other: "“{{title}}”改为{{date}}截止，有 {{count}} 项任务在等它。",
-    tasksChanged_other: "{{changedCount}} 项任务的日期有变，有 {{count}} 项任务在等它们。",
+    taskChanged_other: "“{{title}}”改为{{date}}截止，有 {{count, number}} 项任务在等它。",
+    tasksChanged_other: "{{changedCount}} 项任务的日期有变，有 {{count, number}} 项任务在等它们。",
     move: "{{title}}，从{{fromDate}}改为{{toDate}}",
     onlyChanged_other: "不顺延",
-    moveAll: "全部移动（{{count}} 项）",
-    moved_other: "已调整 {{count}} 项任务的日期",
+    moveAll: "全部移动（{{count, number}} 项）",
+    moved_other: "已调整 {{count, number}} 项任务的日期",
   },
 };

@@ -9,14 +9,14 @@ export const capture: Translation<Messages["capture"]> = {
   dismissChip: "{{label}}。改为保留在标题中",
   added: "已添加任务 · {{schedule}}",
   lines: {
-    title_other: "共 {{count}} 行",
+    title_other: "共 {{count, number}} 行",
     pastedTitle: "每行添加一项任务？",
     hint: "勾选要保留的行，点按文字可以修改。",
     lineLabel: "第 {{number}} 行",
     keepLine: "保留第 {{number}} 行",
     fillTask: "填入一项任务",
-    createTasks_other: "添加 {{count}} 项任务",
-    created_other: "已添加 {{count}} 项任务",
+    createTasks_other: "添加 {{count, number}} 项任务",
+    created_other: "已添加 {{count, number}} 项任务",
     tooMany: `一次最多添加 ${MAX_CAPTURE_LINE_COUNT} 行`,
   },
   voice: {

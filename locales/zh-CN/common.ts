@@ -15,6 +15,7 @@ export const common: Translation<Messages["common"]> = {
   done: "完成",
   edit: "编辑",
   increase: "增加{{label}}",
+  number: "{{value, number}}",
   listSeparator: "、",
   loading: "正在加载",
   more: "更多",

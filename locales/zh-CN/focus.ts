@@ -11,7 +11,7 @@ export const focus: Translation<Messages["focus"]> = {
     shortBreak: "第 {{sessionNumber}} 轮，共 {{sessionCount}} 轮",
     longBreak: "第 {{sessionNumber}} 轮，共 {{sessionCount}} 轮 · 之后长休息",
   },
-  sessionCount_other: "专注 {{count}} 次",
+  sessionCount_other: "专注 {{count, number}} 次",
   duration: {
     minutes: "{{minutes}}分钟",
     hours: "{{hours}}小时",
@@ -35,7 +35,7 @@ export const focus: Translation<Messages["focus"]> = {
   },
   endEarly: {
     title: "提前结束这次专注？",
-    message_other: "已专注的 {{count}} 分钟不会计入统计。",
+    message_other: "已专注的 {{count, number}} 分钟不会计入统计。",
     stop: "结束专注",
     skip: "开始休息",
     cancel: "继续专注",
@@ -58,7 +58,7 @@ export const focus: Translation<Messages["focus"]> = {
   statistics: {
     week: "本周",
     streak: "连续",
-    dayCount_other: "{{count}}天",
+    dayCount_other: "{{count, number}}天",
     chart: "最近 30 天的专注时长",
     emptyChart: "完成一次专注后，这里会显示图表",
     noFocus: "没有专注",
@@ -66,7 +66,7 @@ export const focus: Translation<Messages["focus"]> = {
   history: {
     title: "专注记录",
     noTask: "未关联任务",
-    stoppedCount: "提前结束 {{count}} 次",
+    stoppedCount: "提前结束 {{count, number}} 次",
     emptyTitle: "还没有专注记录",
     emptyMessage: "每次专注都会按日期和任务列在这里。",
   },

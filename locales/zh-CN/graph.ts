@@ -1,8 +1,8 @@
 import type { Messages, Translation } from "../types";
 
 export const graph: Translation<Messages["graph"]> = {
-  relationCount_other: "{{count}} 条关联",
-  truncatedTasks: "已显示 {{shownCount}} / {{totalCount}} 个任务",
+  relationCount_other: "{{count, number}} 条关联",
+  truncatedTasks: "已显示 {{shownCount, number}} / {{totalCount, number}} 项任务",
   truncatedNeighbors: "部分关联未显示",
   search: "在图谱中查找",
   searchPlaceholder: "搜索任务、标签和日期",
@@ -11,8 +11,8 @@ export const graph: Translation<Messages["graph"]> = {
   showInGraph: "在图谱中查看",
   showWholeGraph: "查看完整图谱",
   around: "“{{title}}”的关联",
-  waitsFor: "等待 {{count}} 项",
-  waitedFor: "已就绪 {{count}} 项",
+  waitsFor: "等待 {{count, number}} 项",
+  waitedFor: "已就绪 {{count, number}} 项",
   connectTo: "连接到…",
   swapDirection: "调换方向",
   removeRelation: "移除关联",

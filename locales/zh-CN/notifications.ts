@@ -4,7 +4,7 @@ import type { Messages, Translation } from "../types";
 export const notifications: Translation<Messages["notifications"]> = {
   title: "通知",
   readyToStart: "可以开始了：{{title}}",
-  readyToStartMany: "可以开始了：{{title}}，以及另外 {{otherCount}} 个任务",
+  readyToStartMany: "可以开始了：{{title}}，以及另外 {{otherCount}} 项任务",
   reminder: {
     dueToday: "今天 {{time}} 到期",
     dueTomorrow: "明天 {{time}} 到期",

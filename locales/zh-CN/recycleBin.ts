@@ -18,7 +18,7 @@ export const recycleBin: Translation<Messages["recycleBin"]> = {
   emptyBin: {
     action: "清空",
     title: "清空回收站？",
-    message_other: "{{count}} 项任务将无法找回。",
+    message_other: "{{count, number}} 项任务将无法找回。",
     confirm: "清空回收站",
     done: "回收站已清空",
   },

@@ -3,7 +3,7 @@ import type { Messages, Translation } from "../types";
 export const settings: Translation<Messages["settings"]> = {
   title: "设置",
   account: "账户",
-  accountUsage_other: "{{count, number}} 个任务 · 占用本机 {{size}}",
+  accountUsage_other: "{{count, number}} 项任务 · 占用本机 {{size}}",
   on: "已开启",
   off: "未开启",
   general: "通用",

@@ -25,7 +25,7 @@ export const spreadsheet: Translation<Messages["spreadsheet"]> = {
     skippedRows: "跳过的行",
     newTasks: "新任务",
     rowNumber: "第 {{rowNumber}} 行",
-    confirm_other: "导入 {{count, number}} 个任务",
+    confirm_other: "导入 {{count, number}} 项任务",
     nothingToImport: "没有可导入的任务",
     progress: "正在导入…",
   },
@@ -46,7 +46,7 @@ export const spreadsheet: Translation<Messages["spreadsheet"]> = {
   },
   summary: {
     title: "导入完成",
-    created_other: "个任务已导入",
+    created_other: "项任务已导入",
     skipped_other: "行已跳过",
     duplicates_other: "已跳过 {{count, number}} 个已有的任务。",
     undone: "已撤销导入",
@@ -94,12 +94,12 @@ export const spreadsheet: Translation<Messages["spreadsheet"]> = {
     message:
       "包含未完成和已完成的任务，以及备注、日期、标签、子任务和依赖关系。附件、日志和专注记录只保存在备份中。",
     empty: "还没有可导出的任务。可以先添加任务，或者填写示例文件后导入。",
-    confirm_other: "导出 {{count, number}} 个任务",
+    confirm_other: "导出 {{count, number}} 项任务",
     progress: "正在导出…",
     ready: "点按文件即可保存或发送。",
-    split: `为了能再次导入，每个文件最多包含 ${ROW_LIMIT} 个任务。请保存全部文件。`,
+    split: `为了能再次导入，每个文件最多包含 ${ROW_LIMIT} 项任务。请保存全部文件。`,
     brokenLinks_other: "有 {{count, number}} 个跨文件的任务关联未能导出。备份可以保留全部关联。",
-    taskCount_other: "{{count, number}} 个任务",
+    taskCount_other: "{{count, number}} 项任务",
     opened: "已打开",
   },
   example: {

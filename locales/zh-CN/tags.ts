@@ -4,7 +4,7 @@ export const tags: Translation<Messages["tags"]> = {
   title: "标签",
   search: "搜索标签",
   newTag: "新建标签“{{path}}”",
-  taskCount_other: "{{count}} 项任务",
+  taskCount_other: "{{count, number}} 项任务",
   filterLabel: "标签",
   filter: "按标签筛选",
   clearFilter: "取消按 {{path}} 筛选",

@@ -66,8 +66,8 @@ export const tasks: Translation<Messages["tasks"]> = {
     waitsFor: "等待“{{title}}”",
     subtaskOf: "“{{title}}”的子任务",
     steps: "共 {{totalCount}} 步，已完成 {{doneCount}} 步",
-    attachments_other: "{{count}} 个附件",
-    unblocks: "解锁 {{count}} 项",
+    attachments_other: "{{count, number}} 个附件",
+    unblocks: "解锁 {{count, number}} 项",
   },
   actions: {
     complete: "完成",
@@ -82,7 +82,7 @@ export const tasks: Translation<Messages["tasks"]> = {
     pinned: "任务已置顶",
     unpinned: "已取消置顶",
     skipped: "已跳过这一次",
-    deleted_other: "已将 {{count}} 项任务移到回收站",
+    deleted_other: "已将 {{count, number}} 项任务移到回收站",
   },
   override: {
     title: "前置任务还没完成",
@@ -91,7 +91,7 @@ export const tasks: Translation<Messages["tasks"]> = {
   },
   openSubtasks: {
     title: "同时完成子任务吗？",
-    message_other: "“{{title}}”还有 {{count}} 项子任务未完成。",
+    message_other: "“{{title}}”还有 {{count, number}} 项子任务未完成。",
     completeAll: "全部完成",
     onlyThis: "仅此任务",
   },
