@@ -45,7 +45,7 @@ async function timeRound(page, timeStep, roundIndex) {
   await tapButton(page, "Clear search");
   await timeStep("Open Graph", getTab("Graph"), "Fit to screen");
   await timeStep("Open Calendar", getTab("Calendar"), "Tuesday, Jan 12");
-  await timeStep("Open Gantt", getRadio("Gantt"), " days, To do");
+  await timeStep("Open Gantt", getRadio("Gantt"), "1 day, To do");
   await getRadio("Month").tap();
   await timeStep("Open Focus", getTab("Focus"), "Streak");
   await tapControl(page, "tab", "Tasks");

@@ -4,7 +4,8 @@ import { waitForIdleDatabase } from "./databaseActivity";
 /** Resolves `window.stepDuration` with the time from the next input to the frame that shows `marker`. */
 function watchForMarker(marker) {
   const hasMarker = (node) =>
-    node.textContent.includes(marker) || node.querySelector?.(`[aria-label*="${marker}"]`);
+    (node.ariaLabel ?? node.textContent).includes(marker) ||
+    node.querySelector?.(`[aria-label*="${marker}"]`);
   function showsMarker({ type, target, addedNodes }) {
     if (type === "childList") return [...addedNodes].some(hasMarker);
     return target.ariaHidden !== "true" && hasMarker(target);
