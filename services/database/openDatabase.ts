@@ -11,6 +11,8 @@ const CONNECTION_PRAGMAS = [
   // Applies to a new file, so it comes first. A search then reads a quarter as many pages.
   "pragma page_size = 16384",
   "pragma journal_mode = wal",
+  // 4 MiB. The default page count would make one tap wait for a checkpoint of 16 MiB.
+  "pragma wal_autocheckpoint = 256",
   "pragma synchronous = full",
   "pragma foreign_keys = on",
   "pragma secure_delete = on",
