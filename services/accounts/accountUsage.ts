@@ -21,12 +21,15 @@ export async function sumAttachmentBytes({ database, accountId }: ServiceContext
   return sizeBytes;
 }
 
+/** Every table and index has one page while it is empty, which is no account's data. */
+const ROOT_PAGE_COUNT_SQL = sql`(select count(*) from sqlite_master where rootpage > 0)`;
+
 /** `sizeBytes` is the account's files plus its share, by task count, of the shared database. */
 export async function getAccountUsage(context: ServiceContext) {
   const { database, accountId } = context;
   const { databaseBytes, restoreCopyBytes } = await database
     .selectNoFrom([
-      sql<number>`(select (page_count - freelist_count) * page_size
+      sql<number>`(select (page_count - freelist_count - ${ROOT_PAGE_COUNT_SQL}) * page_size
           from pragma_page_count, pragma_freelist_count, pragma_page_size)
         * (select count(*) from tasks where accountId = ${accountId})
         / max(1, (select count(*) from tasks))`.as("databaseBytes"),
