@@ -26,7 +26,9 @@ export function NoteContent({ onRemoveAttachment, ...props }: NoteContentProps) 
 
   return (
     <View style={layout.stack}>
-      {props.text.trim() !== "" && <MarkdownView {...props} onOpenAttachment={setOpenAttachment} />}
+      {props.text.trim() !== "" && (
+        <MarkdownView {...props} shouldDeferBlocks onOpenAttachment={setOpenAttachment} />
+      )}
       <AttachmentList attachments={otherAttachments} onOpen={setOpenAttachment} />
       {openAttachment && (
         <AttachmentOverlay

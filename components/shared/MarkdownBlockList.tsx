@@ -1,5 +1,6 @@
 import { memo, useDeferredValue, type ReactNode } from "react";
 import type { ASTNode } from "react-native-markdown-display";
+import { useMarkdownContext } from "./MarkdownContext";
 
 /** About one screen of single-line blocks. */
 const INITIAL_BLOCK_COUNT = 20;
@@ -23,11 +24,12 @@ const MemoizedBlock = memo(
 );
 
 /**
- * The blocks of a note or the items of a list; `children` are the rendered `nodes`. Those after the
- * first screen mount in a background render, and an edit renders only those that it changed.
+ * The blocks of a note or the items of a list; `children` are the rendered `nodes`. An edit renders
+ * only those that it changed.
  */
 export function BlockList({ nodes, children }: { nodes: ASTNode[]; children: ReactNode[] }) {
-  const initialLimit = nodes.length > INITIAL_BLOCK_COUNT ? INITIAL_BLOCK_COUNT : undefined;
+  const isDeferred = useMarkdownContext().shouldDeferBlocks && nodes.length > INITIAL_BLOCK_COUNT;
+  const initialLimit = isDeferred ? INITIAL_BLOCK_COUNT : undefined;
   const blockLimit = useDeferredValue(Infinity, initialLimit);
   return nodes.slice(0, blockLimit).map((node, index) => (
     <MemoizedBlock key={index} node={node}>

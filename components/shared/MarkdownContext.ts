@@ -6,6 +6,8 @@ export interface MarkdownOptions {
   attachments?: Attachment[];
   /** Keeps task links, tags and dates from leaving the screen, as in an editor's preview. */
   isNavigationDisabled?: boolean;
+  /** Mounts the blocks after the first screen later. The height then changes after the mount. */
+  shouldDeferBlocks?: boolean;
   /** Without it, checklist items are read-only. */
   onSetChecklistItem?: (itemIndex: number, isChecked: boolean) => unknown;
   onOpenAttachment?: (attachment: Attachment) => void;
