@@ -32,7 +32,7 @@ export const common = {
     databaseUnreadable:
       "Nothing was deleted. Check that the phone has free storage, or restart it, then try again.",
     invalidInput: "This value isn’t valid",
-    refreshFailed: "Couldn’t refresh. This may be out of date.",
+    refreshFailed: "Couldn’t refresh this screen.",
     loadFailedTitle: "Couldn’t load this",
     loadFailed: "Your data couldn’t be read just now. Nothing was changed.",
     undoExpired: "That can no longer be undone",

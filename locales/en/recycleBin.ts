@@ -15,7 +15,7 @@ export const recycleBin = {
     done: "Deleted permanently",
   },
   emptyBin: {
-    action: "Empty",
+    action: "Empty bin",
     title: "Empty the recycle bin?",
     message_one: "{{count, number}} task will be gone for good.",
     message_other: "{{count, number}} tasks will be gone for good.",

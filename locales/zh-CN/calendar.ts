@@ -16,7 +16,7 @@ export const calendar: Translation<Messages["calendar"]> = {
     milestone: "里程碑，{{date}}",
     conflict: "开始日期早于前置任务的截止日期",
     emptyTitle: "还没有带日期的任务",
-    emptyMessage: "给任务设置截止日期后，它就会出现在时间轴上。",
+    emptyMessage: "有截止日期的任务会出现在时间轴上。",
     openTask: "打开任务",
     changeDates: "修改日期",
     moveTo: "移到另一天",

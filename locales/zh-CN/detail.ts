@@ -37,7 +37,7 @@ export const detail: Translation<Messages["detail"]> = {
     confirm: "新建任务",
   },
   activity: "动态",
-  noActivity: "在这里记录进展、阻碍和决定，专注记录也会显示在这里。",
+  noActivity: "记录进展、阻碍和决定。专注记录也在这里。",
   focused: "专注了 {{minutes}} 分钟",
   focusStopped: "专注 {{minutes}} 分钟后中止",
   log: {
