@@ -1,7 +1,7 @@
 import { strFromU8, Unzip, UnzipInflate, unzipSync, zipSync, type UnzipFileInfo } from "fflate";
 import { HEADER_SEARCH_ROW_COUNT, MAX_IMPORT_ROW_COUNT } from "../../constants/spreadsheet";
 import { AppError } from "../AppError";
-import { assertEqualChecksums } from "./zipChecksums";
+import { assertEqualChecksums, listEntries } from "./zipDirectory";
 
 const MEGABYTE = 1024 * 1024;
 /** From this much XML on, rows are counted before the workbook is decompressed as a whole. */
@@ -20,17 +20,13 @@ function isNeededEntry({ name }: UnzipFileInfo): boolean {
   return !/^xl\/(?:media|embeddings)\//.test(name);
 }
 
-/** Reads only the archive's directory. */
 function measureContent(bytes: Uint8Array) {
   let contentBytes = 0;
   let worksheetBytes = 0;
-  unzipSync(bytes, {
-    filter(entry) {
-      if (isNeededEntry(entry)) contentBytes += entry.originalSize;
-      if (WORKSHEET_PATH_PATTERN.test(entry.name)) worksheetBytes += entry.originalSize;
-      return false;
-    },
-  });
+  for (const entry of listEntries(bytes)) {
+    if (isNeededEntry(entry)) contentBytes += entry.originalSize;
+    if (WORKSHEET_PATH_PATTERN.test(entry.name)) worksheetBytes += entry.originalSize;
+  }
   return { contentBytes, worksheetBytes };
 }
 

@@ -1,25 +1,26 @@
-import { unzipSync } from "fflate";
+import { unzipSync, type UnzipFileInfo } from "fflate";
 
 // Neither fflate nor SheetJS verifies or exposes an archive's CRC-32 checksums.
 
 const DIRECTORY_HEADER = { signature: 0x02014b50, byteCount: 46, checksumOffset: 16 };
 
-function countEntries(archive: Uint8Array): number {
-  let entryCount = 0;
+/** Reads only the directory, and decompresses nothing. */
+export function listEntries(archive: Uint8Array): UnzipFileInfo[] {
+  const entries: UnzipFileInfo[] = [];
   unzipSync(archive, {
-    filter() {
-      entryCount++;
+    filter(entry) {
+      entries.push(entry);
       return false;
     },
   });
-  return entryCount;
+  return entries;
 }
 
 /** Reads the directory at the end of `archive`, which has one header for each entry. */
 function listChecksums(archive: Uint8Array): number[] {
   const { signature, byteCount, checksumOffset } = DIRECTORY_HEADER;
   const view = new DataView(archive.buffer, archive.byteOffset, archive.length);
-  const entryCount = countEntries(archive);
+  const entryCount = listEntries(archive).length;
   const checksums: number[] = [];
   for (let offset = archive.length - byteCount; checksums.length < entryCount; offset--) {
     if (view.getUint32(offset, true) !== signature) continue;
