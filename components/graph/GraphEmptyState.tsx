@@ -3,6 +3,7 @@ import SearchX from "lucide-react-native/icons/search-x";
 import Waypoints from "lucide-react-native/icons/waypoints";
 import { useTranslation } from "react-i18next";
 import { openNewTaskEditor } from "../../hooks/navigation";
+import { NoResultsMessage } from "../shared/NoResultsMessage";
 import { Button } from "../ui/Button";
 import { StateMessage } from "../ui/StateMessage";
 
@@ -28,17 +29,7 @@ export function GraphEmptyState(props: GraphEmptyStateProps) {
   }
   if (props.isFiltered) {
     return (
-      <StateMessage
-        icon={SearchX}
-        title={t("tasks.noResults.title")}
-        message={t("graph.noResultsMessage")}
-      >
-        <Button
-          variant="secondary"
-          label={t("tasks.noResults.action")}
-          onPress={props.onClearFilter}
-        />
-      </StateMessage>
+      <NoResultsMessage message={t("graph.noResultsMessage")} onClearFilter={props.onClearFilter} />
     );
   }
   return (

@@ -1,12 +1,12 @@
 import CircleCheck from "lucide-react-native/icons/circle-check";
 import Plus from "lucide-react-native/icons/plus";
-import SearchX from "lucide-react-native/icons/search-x";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import type { TaskSelection } from "../../hooks/bulk/useTaskSelection";
 import { useSectionedTasks } from "../../hooks/tasks/useSectionedTasks";
 import type { TaskFilter } from "../../types/tasks";
+import { NoResultsMessage } from "../shared/NoResultsMessage";
 import { QueryContent } from "../shared/QueryContent";
 import { ImportButton } from "../spreadsheet/ImportButton";
 import { Button } from "../ui/Button";
@@ -54,17 +54,10 @@ export function TaskListContent({ filter, selection, ...props }: TaskListContent
               onEndReached={loadNextPage}
             />
           ) : (
-            <StateMessage
-              icon={SearchX}
-              title={t("tasks.noResults.title")}
+            <NoResultsMessage
               message={t("tasks.noResults.message")}
-            >
-              <Button
-                variant="secondary"
-                label={t("tasks.noResults.action")}
-                onPress={props.onClearFilter}
-              />
-            </StateMessage>
+              onClearFilter={props.onClearFilter}
+            />
           )
         }
       </QueryContent>
