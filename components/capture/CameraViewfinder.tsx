@@ -13,7 +13,6 @@ import type { CameraPreviewHandle } from "../../types/adapters/capture";
 import { IconButton } from "../ui/IconButton";
 import { layout } from "../ui/layout";
 import { Text } from "../ui/Text";
-import { RoundButton } from "../ui/RoundButton";
 
 /** Clockwise from the top left. */
 const CORNER_POSITIONS = [
@@ -63,8 +62,9 @@ export function CameraViewfinder({ scan }: { scan: TextScan }) {
           label={t("capture.camera.pickPhoto")}
           onPress={scan.pickPhoto}
         />
-        <RoundButton
-          size={72}
+        <IconButton
+          variant="filled"
+          diameter={72}
           icon={Camera}
           label={t("capture.camera.takePhoto")}
           isDisabled={!isReady}

@@ -20,7 +20,6 @@ import { useDockedPanelStyle } from "../ui/useDockedPanelStyle";
 import { CaptureChips } from "./CaptureChips";
 import { CaptureSheet, type CaptureSheetName } from "./CaptureSheet";
 import { KeyboardDock } from "./KeyboardDock";
-import { RoundButton } from "../ui/RoundButton";
 
 interface CaptureBarProps {
   defaults: CaptureDefaults;
@@ -119,8 +118,9 @@ export function CaptureBar({ defaults, isHidden }: CaptureBarProps) {
             <View style={layout.fill}>
               <CaptureChips entry={entry} onOpenSheet={setSheetName} />
             </View>
-            <RoundButton
-              size={36}
+            <IconButton
+              variant="filled"
+              diameter={36}
               icon={ArrowUp}
               label={t("capture.submit")}
               isDisabled={entry.lines.length === 0}

@@ -12,10 +12,10 @@ import Animated, {
 import { RADIUS, SPACING } from "../../constants/design/tokens";
 import { createStyleHook } from "../../contexts/ThemeContext";
 import type { Dictation } from "../../hooks/capture/useDictation";
+import { IconButton } from "../ui/IconButton";
 import { layout } from "../ui/layout";
 import { Text } from "../ui/Text";
 import { useAnnouncement } from "../ui/useAnnouncement";
-import { RoundButton } from "../ui/RoundButton";
 
 const PULSE_DURATION_MS = 800;
 
@@ -60,8 +60,9 @@ export function RecordingControl({ dictation }: { dictation: Dictation }) {
     <View style={styles.control}>
       <View style={[layout.center, styles.buttonArea]}>
         {status === "listening" && <PulsingRing />}
-        <RoundButton
-          size={64}
+        <IconButton
+          variant="filled"
+          diameter={64}
           icon={isRecording ? Pause : Mic}
           label={t(isRecording ? "capture.voice.pause" : "capture.voice.resume")}
           onPress={isRecording ? dictation.stopRecording : () => dictation.startRecording()}

@@ -7,7 +7,7 @@ import { StyleSheet, View } from "react-native";
 import { SPACING } from "../../constants/design/tokens";
 import { useTimerCommands } from "../../hooks/focus/useTimerCommands";
 import type { FocusTimer } from "../../types/focus";
-import { RoundButton } from "../ui/RoundButton";
+import { IconButton } from "../ui/IconButton";
 
 const PRIMARY_COMMAND_TYPES = { idle: "start", running: "pause", paused: "resume" } as const;
 
@@ -19,23 +19,22 @@ export function TimerControls({ timer }: { timer: FocusTimer }) {
 
   return (
     <View style={styles.controls}>
-      <RoundButton
-        size={52}
-        variant="outlined"
+      <IconButton
+        diameter={52}
         icon={Square}
         label={t("focus.controls.stop")}
         isDisabled={isIdle}
         onPress={() => endPhaseEarly(timer, "stop")}
       />
-      <RoundButton
-        size={72}
+      <IconButton
+        variant="filled"
+        diameter={72}
         icon={type === "pause" ? Pause : Play}
         label={t(`focus.controls.${type}`)}
         onPress={() => (type === "start" ? startFocus() : sendCommand({ type }))}
       />
-      <RoundButton
-        size={52}
-        variant="outlined"
+      <IconButton
+        diameter={52}
         icon={SkipForward}
         label={t(timer.phase === "focus" ? "focus.controls.skipFocus" : "focus.controls.skipBreak")}
         isDisabled={isIdle}

@@ -19,12 +19,16 @@ interface IconButtonProps {
   onPress: () => unknown;
   variant?: keyof typeof ICON_COLORS;
   color?: ColorName;
+  /** Makes the button a circle, with an icon in proportion. */
+  diameter?: number;
   isDisabled?: boolean;
 }
 
 export function IconButton(props: IconButtonProps) {
-  const { icon, label, onPress, variant = "outlined", color, isDisabled } = props;
+  const { icon, label, onPress, variant = "outlined", color, diameter, isDisabled } = props;
   const styles = useStyles();
+  const circle = diameter ? { width: diameter, height: diameter, borderRadius: RADIUS.pill } : null;
+  const defaultIconSize = variant === "filled" ? 24 : 20;
   return (
     <Touchable
       aria-label={label}
@@ -32,10 +36,10 @@ export function IconButton(props: IconButtonProps) {
       onPress={onPress}
       style={[layout.center, styles.target]}
     >
-      <View style={[layout.center, styles[variant]]}>
+      <View style={[layout.center, styles[variant], circle]}>
         <Icon
           icon={icon}
-          size={variant === "filled" ? 24 : 20}
+          size={diameter ? Math.max(20, diameter * 0.42) : defaultIconSize}
           color={color ?? ICON_COLORS[variant]}
         />
       </View>
