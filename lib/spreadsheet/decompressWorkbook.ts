@@ -1,7 +1,8 @@
-import { strFromU8, Unzip, UnzipInflate, unzipSync, zipSync, type UnzipFileInfo } from "fflate";
+import { strFromU8, Unzip, UnzipInflate } from "fflate";
+import PizZip from "pizzip";
 import { HEADER_SEARCH_ROW_COUNT, MAX_IMPORT_ROW_COUNT } from "../../constants/spreadsheet";
 import { AppError } from "../AppError";
-import { assertEqualChecksums, listEntries } from "./zipDirectory";
+import { assertValidChecksums, listEntries } from "./zipDirectory";
 
 const MEGABYTE = 1024 * 1024;
 /** From this much XML on, rows are counted before the workbook is decompressed as a whole. */
@@ -14,17 +15,14 @@ const CHUNK_BYTES = 16 * 1024;
 const WORKSHEET_PATH_PATTERN = /^xl\/worksheets\/[^/]+\.xml$/;
 /** From the end of a row's first value to the end of that row. */
 const FILLED_ROW_PATTERN = /[^>]<\/[vt]>.*?<\/row>/gs;
-
 /** Pictures and embedded files can be most of a workbook, and no cell's value is in them. */
-function isNeededEntry({ name }: UnzipFileInfo): boolean {
-  return !/^xl\/(?:media|embeddings)\//.test(name);
-}
+const UNUSED_PATH_PATTERN = /^xl\/(?:media|embeddings)\//;
 
 function measureContent(bytes: Uint8Array) {
   let contentBytes = 0;
   let worksheetBytes = 0;
   for (const entry of listEntries(bytes)) {
-    if (isNeededEntry(entry)) contentBytes += entry.originalSize;
+    if (!UNUSED_PATH_PATTERN.test(entry.name)) contentBytes += entry.originalSize;
     if (WORKSHEET_PATH_PATTERN.test(entry.name)) worksheetBytes += entry.originalSize;
   }
   return { contentBytes, worksheetBytes };
@@ -65,7 +63,11 @@ export function decompressWorkbook(bytes: Uint8Array): Uint8Array {
     const message = `contentBytes ${contentBytes} exceeds ${MAX_CONTENT_BYTES}`;
     throw new AppError("spreadsheet.errors.tooMuchContent", message);
   }
-  const decompressedBytes = zipSync(unzipSync(bytes, { filter: isNeededEntry }), { level: 0 });
-  assertEqualChecksums(bytes, decompressedBytes);
+
+  // PizZip copies each entry's checksum. fflate computes it again, at half the speed of crc-32.
+  const archive = new PizZip(bytes);
+  for (const { name } of archive.file(UNUSED_PATH_PATTERN)) archive.remove(name);
+  const decompressedBytes = archive.generate({ type: "uint8array", compression: "STORE" });
+  assertValidChecksums(decompressedBytes);
   return decompressedBytes;
 }

@@ -7,7 +7,7 @@ import { readWorksheets } from "./readWorksheets";
 
 /** Reading this many rows is enough to refuse a long CSV file. */
 const FIRST_PASS_ROW_LIMIT = MAX_IMPORT_ROW_COUNT + 1000;
-const CONTROL_CHARACTER_PATTERN = /\r\n?|\u001B\[[\d;]*m|[^\P{Cc}\t\n]/gu;
+const CONTROL_CHARACTER_PATTERN = /\r\n?|\x1B\[[\d;]*m|[\0-\x08\x0B-\x1F\x7F-\x9F]/g;
 
 /** Turns every line ending into a line feed, and drops ANSI colors and control characters but tabs. */
 function cleanText(text: string): string {

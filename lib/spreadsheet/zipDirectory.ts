@@ -1,6 +1,7 @@
+import { buf as computeChecksum } from "crc-32";
 import { unzipSync, type UnzipFileInfo } from "fflate";
 
-// Neither fflate nor SheetJS verifies or exposes an archive's CRC-32 checksums.
+// fflate and SheetJS verify no CRC-32 checksum, and PizZip's `checkCRC32` is several times slower.
 
 const DIRECTORY_HEADER = { signature: 0x02014b50, byteCount: 46, checksumOffset: 16 };
 
@@ -24,15 +25,17 @@ function listChecksums(archive: Uint8Array): number[] {
   const checksums: number[] = [];
   for (let offset = archive.length - byteCount; checksums.length < entryCount; offset--) {
     if (view.getUint32(offset, true) !== signature) continue;
-    checksums.push(view.getUint32(offset + checksumOffset, true));
+    checksums.push(view.getInt32(offset + checksumOffset, true));
   }
   return checksums;
 }
 
-/** Throws if an entry of `repackedArchive`, whose checksums are computed, differs from `archive`. */
-export function assertEqualChecksums(archive: Uint8Array, repackedArchive: Uint8Array): void {
+/** Throws if the content of an entry has a checksum that the directory does not declare. */
+export function assertValidChecksums(archive: Uint8Array): void {
   const declaredChecksums = new Set(listChecksums(archive));
-  for (const checksum of listChecksums(repackedArchive)) {
-    if (!declaredChecksums.has(checksum)) throw new Error(`No entry declares checksum ${checksum}`);
+  for (const [name, content] of Object.entries(unzipSync(archive))) {
+    const checksum = computeChecksum(content);
+    if (declaredChecksums.has(checksum)) continue;
+    throw new Error(`Entry ${name} has the undeclared checksum ${checksum}`);
   }
 }

@@ -42,7 +42,7 @@ export const taskInputSchema = z.object({
 });
 
 /** An import validates thousands of rows. Compiling on first use keeps it out of the app's startup. */
-const compiledInputSchema = z.lazy(() => z.compile(taskInputSchema));
+let compiledInputSchema: typeof taskInputSchema | undefined;
 
 export type TaskInput = z.infer<typeof taskInputSchema>;
 
@@ -69,6 +69,7 @@ export const DEFAULT_TASK_INPUT: TaskInput = {
 
 /** Validates `input` and resolves its schedule. Throws an `AppError` that names the field. */
 export function resolveTaskInput(input: TaskInput, today: CalendarDate): TaskInput {
+  compiledInputSchema ??= z.compile(taskInputSchema);
   const parsedInput = parseInput(compiledInputSchema, input);
   const schedule = resolveSchedule(parsedInput, today);
   const { startDate, dueDate } = schedule;

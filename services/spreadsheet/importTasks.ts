@@ -8,7 +8,7 @@ import { insertRows, toSqlBoolean } from "../database/statements";
 import { runUndoableAction } from "../database/undo";
 import { insertManualTags } from "../editor/taskTags";
 import { insertTextRelations, type TextSource } from "../editor/textRelations";
-import { buildTaskRow } from "../tasks/taskColumns";
+import { buildInputColumns, buildRepeatColumns } from "../tasks/taskColumns";
 import type { ImportPreview } from "./previewImport";
 
 const PROGRESS_BATCH_SIZE = 500;
@@ -69,9 +69,10 @@ async function insertTaskRows(
 ) {
   const now = context.adapters.clock.getNow();
   const today = toCalendarDate(now);
+  const updatedAt = now.toISOString();
   for (let offset = 0; offset < tasks.length; offset += PROGRESS_BATCH_SIZE) {
     const rows = tasks.slice(offset, offset + PROGRESS_BATCH_SIZE).map((task, index) => ({
-      ...buildTaskRow(context, task.input, today),
+      accountId: context.accountId,
       id: task.id,
       parentId: task.input.parentId,
       status: task.status,
@@ -80,6 +81,9 @@ async function insertTaskRows(
       // The list breaks ties by `createdAt`, so distinct values keep the order of the rows.
       createdAt:
         task.createdAt ?? new Date(now.getTime() - tasks.length + offset + index).toISOString(),
+      updatedAt,
+      ...buildInputColumns(task.input),
+      ...buildRepeatColumns(task.input, today),
     }));
     await insertRows(context.database, "tasks", rows);
     onProgress?.((TASK_ROWS_FRACTION * (offset + rows.length)) / tasks.length);
