@@ -3,7 +3,7 @@ import type { UseFormReturn } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { useAccount } from "../../contexts/AccountContext";
 import { useDates } from "../../contexts/DateContext";
-import { pickBaseLists } from "../../lib/editor/rebaseDraft";
+import { draftBaseSchema } from "../../lib/editor/rebaseDraft";
 import { getChangedFields } from "../../lib/editor/getChangedFields";
 import { resolveSchedule } from "../../lib/tasks/schedule";
 import type { TaskInput } from "../../lib/tasks/taskInput";
@@ -57,7 +57,7 @@ export function useTaskEditor(
   const getDraft = () => ({
     ...draft,
     changes: getDraftChanges(baseInput, form.getValues()),
-    baseLists: pickBaseLists(baseInput),
+    base: draftBaseSchema.parse(baseInput),
   });
   const { flushDraft, stopAutosave } = useDraftAutosave(form, getDraft);
   // The screen still takes taps while it animates away.

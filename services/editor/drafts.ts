@@ -1,5 +1,5 @@
 import { sql } from "kysely";
-import { baseListsSchema, rebaseDraft, type BaseLists } from "../../lib/editor/rebaseDraft";
+import { draftBaseSchema, rebaseDraft, type DraftBase } from "../../lib/editor/rebaseDraft";
 import { DEFAULT_TASK_INPUT, type TaskInput } from "../../lib/tasks/taskInput";
 import { sweepAfterCommit } from "../attachments/attachmentFiles";
 import { createRowKey, type ServiceContext } from "../context";
@@ -13,11 +13,11 @@ export interface TaskDraft {
   taskId: string | null;
   /** Only the fields that differ from the stored task, or from `DEFAULT_TASK_INPUT`. */
   changes: Partial<TaskInput>;
-  baseLists?: BaseLists;
+  base?: DraftBase;
 }
 
 /** The JSON in `drafts.content`. */
-type DraftContent = Partial<TaskInput> & { baseLists?: unknown };
+type DraftContent = Partial<TaskInput> & { base?: unknown };
 
 export interface EditorState {
   baseInput: TaskInput;
@@ -43,9 +43,9 @@ async function findLatestDraft(
     .orderBy(sql`rowid`, "desc")
     .executeTakeFirst();
   if (!row) return undefined;
-  const { baseLists, ...storedChanges } = JSON.parse(row.content) as DraftContent;
-  const changes = rebaseDraft(storedChanges, baseListsSchema.parse(baseLists), baseInput);
-  return { id: row.id, taskId, changes };
+  const { base: storedBase, ...changes } = JSON.parse(row.content) as DraftContent;
+  const base = draftBaseSchema.safeParse(storedBase).data;
+  return { id: row.id, taskId, changes: base ? rebaseDraft(changes, base, baseInput) : changes };
 }
 
 /**
@@ -69,8 +69,8 @@ export async function loadEditorState(
 }
 
 export async function storeDraft(context: ServiceContext, draft: TaskDraft) {
-  const { id, taskId, changes, baseLists } = draft;
-  const content: DraftContent = { ...changes, baseLists };
+  const { id, taskId, changes, base } = draft;
+  const content: DraftContent = { ...changes, base };
   await context.database
     .replaceInto("drafts")
     .values({ accountId: context.accountId, id, taskId, content: JSON.stringify(content) })

@@ -1,5 +1,6 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 import { Platform } from "react-native";
+import { setChecklistItem } from "../../services/editor/taskBody";
 import { addDependency } from "../../services/tasks/dependencies";
 import { getTaskInput } from "../../services/tasks/getTask";
 import {
@@ -91,6 +92,19 @@ test("saving a restored draft keeps a dependency that was added since", async ()
 
   const { predecessorIds } = await getTaskInput(device.context, successorId);
   expect(new Set(predecessorIds)).toEqual(new Set([pickedId, predecessorId]));
+});
+
+test("saving a restored draft keeps a checklist item that was checked since", async () => {
+  const device = await createSignedInDevice();
+  const taskId = await addTask(device.context, "Pack", { body: "- [ ] Passport" });
+  await renderApp(device, `/task/edit?taskId=${taskId}`);
+  await typeText("Notes", "- [ ] Passport\n- [ ] Charger");
+  await setChecklistItem(device.context, taskId, 0, true);
+
+  await restartApp(device, `/task/edit?taskId=${taskId}`);
+  await pressButton("Save");
+
+  expect((await getTaskInput(device.context, taskId)).body).toBe("- [x] Passport\n- [ ] Charger");
 });
 
 test("closing the editor and confirming discards the draft", async () => {
