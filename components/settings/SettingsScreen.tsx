@@ -2,13 +2,11 @@ import { router } from "expo-router";
 import LogOut from "lucide-react-native/icons/log-out";
 import Tag from "lucide-react-native/icons/tag";
 import Timer from "lucide-react-native/icons/timer";
-import Trash from "lucide-react-native/icons/trash";
 import UserX from "lucide-react-native/icons/user-x";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { useSession } from "../../contexts/SessionContext";
 import { goBack } from "../../hooks/navigation";
-import { useDeletedTaskCount } from "../../hooks/tasks/taskQueries";
 import { useRunAction } from "../../hooks/useRunAction";
 import { signOut } from "../../services/accounts/session";
 import { AccountUsageCard } from "../accounts/AccountUsageCard";
@@ -17,6 +15,7 @@ import { BackupRow } from "../backup/BackupRow";
 import { RestoreRow } from "../backup/RestoreRow";
 import { ExportRow } from "../spreadsheet/ExportRow";
 import { ImportRow } from "../spreadsheet/ImportRow";
+import { RecycleBinRow } from "../tasks/RecycleBinRow";
 import { ListCard } from "../ui/Card";
 import { ListRow } from "../ui/ListRow";
 import { Screen, ScreenScrollView } from "../ui/Screen";
@@ -29,7 +28,6 @@ export function SettingsScreen() {
   const { t } = useTranslation();
   const { setAccount } = useSession();
   const { runAction } = useRunAction();
-  const deletedCount = useDeletedTaskCount().data;
 
   return (
     <Screen>
@@ -64,13 +62,7 @@ export function SettingsScreen() {
             <RestoreRow />
             <ImportRow />
             <ExportRow />
-            <ListRow
-              icon={Trash}
-              title={t("recycleBin.title")}
-              value={deletedCount ? String(deletedCount) : undefined}
-              hasChevron
-              onPress={() => router.navigate("/recycle-bin")}
-            />
+            <RecycleBinRow />
           </ListCard>
         </View>
         <ListCard>

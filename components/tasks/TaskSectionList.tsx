@@ -1,6 +1,6 @@
-import { memo, useState } from "react";
+import { memo, useCallback, useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 import { SPACING } from "../../constants/design/tokens";
 import { useBulkReschedule } from "../../hooks/bulk/useBulkReschedule";
 import type { TaskSelection } from "../../hooks/bulk/useTaskSelection";
@@ -13,9 +13,8 @@ import { BackupSuggestion } from "../backup/BackupSuggestion";
 import { DueDateSheet } from "../bulk/DueDateSheet";
 import { RescheduleSheet } from "../shared/RescheduleSheet";
 import { AnimatedList } from "../ui/AnimatedList";
-import { layout } from "../ui/layout";
-import { SectionTitle } from "../ui/SectionTitle";
 import { SwipeableTaskCard } from "./SwipeableTaskCard";
+import { TaskSectionHeader } from "./TaskSectionHeader";
 import { TodayProgressCard } from "./TodayProgressCard";
 
 type ListItem = TaskSection | TaskSummary;
@@ -60,53 +59,36 @@ export function TaskSectionList({
   const actions = useTaskActions();
   const { rescheduleOverdueTasks, reschedulePrompt } = useBulkReschedule();
   const [isRescheduling, setIsRescheduling] = useState(false);
-  const { selectedIds, isSelecting } = selection;
   const overdueCount = sections.find((section) => section.id === "overdue")?.taskCount ?? 0;
 
-  function getSectionAction({ id, tasks, isCollapsed }: TaskSection) {
-    if (!isSelecting) {
-      return id === "overdue"
-        ? { label: t("bulk.reschedule"), onPress: () => setIsRescheduling(true) }
-        : undefined;
-    }
-    if (isCollapsed) return undefined;
-    const isSectionSelected = tasks.length > 0 && tasks.every((task) => selectedIds.has(task.id));
-    return {
-      label: t(isSectionSelected ? "bulk.deselectAll" : "bulk.selectAll"),
-      onPress: () => selection.setSectionSelected(id, !isSectionSelected),
-    };
-  }
-
-  function renderItem({ item }: { item: ListItem }) {
-    if (!isSection(item)) {
-      return (
+  // Both are memoized, so that typing a search renders no row until its result has loaded.
+  const items = useMemo(() => flattenSections(sections), [sections]);
+  const renderItem = useCallback(
+    ({ item }: { item: ListItem }) =>
+      isSection(item) ? (
+        <TaskSectionHeader
+          section={item}
+          filter={filter}
+          selection={selection}
+          onToggle={() => onToggleSection(item.id)}
+          onReschedule={() => setIsRescheduling(true)}
+        />
+      ) : (
         <SwipeableTaskCard
           task={item}
           actions={actions}
           shouldShowUnblockCount={filter.isReady}
-          isSelected={isSelecting ? selectedIds.has(item.id) : undefined}
+          isSelected={selection.isSelecting ? selection.selectedIds.has(item.id) : undefined}
           onToggleSelected={selection.toggleTask}
         />
-      );
-    }
-    return (
-      <View style={layout.screenMargin}>
-        <SectionTitle
-          title={t(`tasks.sections.${item.id}`)}
-          count={item.taskCount}
-          isDanger={item.id === "overdue"}
-          action={getSectionAction(item)}
-          isCollapsed={item.isCollapsed}
-          onToggle={() => onToggleSection(item.id)}
-        />
-      </View>
-    );
-  }
+      ),
+    [actions, filter, selection, onToggleSection],
+  );
 
   return (
     <>
       <AnimatedList
-        data={flattenSections(sections)}
+        data={items}
         resetKey={JSON.stringify(filter)}
         renderItem={renderItem}
         getItemType={(item) => (isSection(item) ? "section" : "task")}

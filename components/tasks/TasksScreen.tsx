@@ -24,7 +24,7 @@ export function TasksScreen() {
   const { account } = useAccount();
   const { today, formatDate } = useDates();
   const [filter, setFilter] = useState<TaskFilter>({});
-  const selection = useTaskSelection(filter);
+  const selection = useTaskSelection();
   const defaults = getFilterDefaults(filter);
 
   /** A bulk action must not reach tasks that the new filter hides. */

@@ -1,4 +1,4 @@
-import { useEffect, useState } from "react";
+import { useEffect, useMemo, useState } from "react";
 import { TRANSITION_DURATION_MS } from "../../constants/design/tokens";
 
 /** A larger change, such as a new page or filter, is not animated. */
@@ -50,7 +50,9 @@ export function useRowChange<Item extends ListItem>(items: readonly Item[]) {
     return () => clearTimeout(timeoutId);
   }, [change]);
 
-  const renderedItems = [...items];
-  for (const { item, index } of change?.removedRows ?? []) renderedItems.splice(index, 0, item);
-  return { change, renderedItems };
+  return useMemo(() => {
+    const renderedItems = [...items];
+    for (const { item, index } of change?.removedRows ?? []) renderedItems.splice(index, 0, item);
+    return { change, renderedItems };
+  }, [change, items]);
 }

@@ -1,6 +1,6 @@
 import { selectionAsync } from "expo-haptics";
 import { useFocusEffect } from "expo-router";
-import { useCallback, useState } from "react";
+import { useCallback, useMemo, useState } from "react";
 import { Keyboard } from "react-native";
 import { useAccount } from "../../contexts/AccountContext";
 import { listSectionTaskIds } from "../../services/bulk/bulkEdit";
@@ -10,7 +10,7 @@ import { useRunAction } from "../useRunAction";
 const EMPTY_SELECTION: ReadonlySet<string> = new Set();
 
 /** The tasks that a bulk action applies to. Leaving the screen clears them. */
-export function useTaskSelection(filter: TaskFilter) {
+export function useTaskSelection() {
   const { serviceContext } = useAccount();
   const { showErrorToast } = useRunAction();
   const [selectedIds, setSelectedIds] = useState(EMPTY_SELECTION);
@@ -29,26 +29,31 @@ export function useTaskSelection(filter: TaskFilter) {
   }, []);
 
   /** Also covers the rows that the list has not loaded. */
-  function setSectionSelected(sectionId: SectionId, isSelected: boolean) {
-    return listSectionTaskIds(serviceContext, sectionId, filter).then((taskIds) => {
-      setSelectedIds((currentIds) => {
-        const nextIds = new Set(currentIds);
-        for (const taskId of taskIds) {
-          if (isSelected) nextIds.add(taskId);
-          else nextIds.delete(taskId);
-        }
-        return nextIds;
-      });
-    }, showErrorToast);
-  }
+  const setSectionSelected = useCallback(
+    (sectionId: SectionId, filter: TaskFilter, isSelected: boolean) =>
+      listSectionTaskIds(serviceContext, sectionId, filter).then((taskIds) => {
+        setSelectedIds((currentIds) => {
+          const nextIds = new Set(currentIds);
+          for (const taskId of taskIds) {
+            if (isSelected) nextIds.add(taskId);
+            else nextIds.delete(taskId);
+          }
+          return nextIds;
+        });
+      }, showErrorToast),
+    [serviceContext, showErrorToast],
+  );
 
-  return {
-    selectedIds,
-    isSelecting: selectedIds.size > 0,
-    toggleTask,
-    setSectionSelected,
-    clearSelection,
-  };
+  return useMemo(
+    () => ({
+      selectedIds,
+      isSelecting: selectedIds.size > 0,
+      toggleTask,
+      setSectionSelected,
+      clearSelection,
+    }),
+    [selectedIds, toggleTask, setSectionSelected, clearSelection],
+  );
 }
 
 export type TaskSelection = ReturnType<typeof useTaskSelection>;

@@ -1,4 +1,4 @@
-import { useState } from "react";
+import { useCallback, useState } from "react";
 import { toggleItem } from "../../lib/collections";
 import type { SectionId, TaskFilter } from "../../types/tasks";
 import { useRowLimit } from "../useRowLimit";
@@ -16,12 +16,14 @@ export function useSectionedTasks(filter: TaskFilter) {
   const paging = useRowLimit(JSON.stringify(filter));
   const overviewQuery = useTaskOverview({ filter, collapsedSectionIds, rowLimit: paging.rowLimit });
 
-  function toggleSection(sectionId: SectionId) {
-    setCollapsedIdsByMode({
-      ...collapsedIdsByMode,
-      [mode]: toggleItem(collapsedSectionIds, sectionId),
-    });
-  }
+  const toggleSection = useCallback(
+    (sectionId: SectionId) =>
+      setCollapsedIdsByMode((idsByMode) => ({
+        ...idsByMode,
+        [mode]: toggleItem(idsByMode[mode], sectionId),
+      })),
+    [mode],
+  );
 
   function loadNextPage() {
     if (overviewQuery.data?.hasMoreRows && !overviewQuery.isPlaceholderData) paging.loadNextPage();
