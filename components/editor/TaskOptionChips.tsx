@@ -3,7 +3,8 @@ import Repeat from "lucide-react-native/icons/repeat";
 import { memo, useState } from "react";
 import { useController, useFormContext, useFormState, useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { StyleSheet, View } from "react-native";
+import { SCREEN_MARGIN } from "../../constants/design/tokens";
 import { useDates } from "../../contexts/DateContext";
 import { getFieldErrorMessage } from "../../hooks/formErrors";
 import { describeSchedule } from "../../lib/tasks/describeSchedule";
@@ -13,10 +14,9 @@ import type { Schedule } from "../../types/tasks";
 import { ScheduleSheet } from "../shared/ScheduleSheet";
 import { CATEGORY_ICONS } from "../shared/taskBadges";
 import { CategorySheet, PrioritySheet } from "../shared/TaskOptionSheets";
-import { Chip } from "../ui/Chip";
+import { Chip, ChipScroller } from "../ui/Chip";
 import { Dot } from "../ui/Dot";
 import { FieldError } from "../ui/FieldError";
-import { layout } from "../ui/layout";
 import { ReminderChip } from "./ReminderChip";
 import { TagsChip } from "./TagsChip";
 import { LINK_FIELDS, TaskLinkChip } from "./TaskLinkChip";
@@ -101,14 +101,19 @@ export const TaskOptionChips = memo(function TaskOptionChips({
   const { errors } = useFormState<TaskInput>();
   return (
     <View>
-      <View style={layout.chipGroup}>
-        <ScheduleChip />
-        <ClassificationChips />
-        {LINK_FIELDS.map((name) => (
-          <TaskLinkChip key={name} name={name} taskId={taskId} />
-        ))}
-        <TagsChip />
-        <ReminderChip />
+      <View style={styles.fullWidth}>
+        <ChipScroller>
+          <ScheduleChip />
+          <ClassificationChips />
+          <ReminderChip />
+        </ChipScroller>
+        <ChipScroller>
+          <TaskLinkChip name="predecessorIds" taskId={taskId} />
+          <TaskLinkChip name="parentId" taskId={taskId} />
+          <TagsChip />
+          <TaskLinkChip name="successorIds" taskId={taskId} />
+          <TaskLinkChip name="subtaskIds" taskId={taskId} />
+        </ChipScroller>
       </View>
       {(["startDate", ...LINK_FIELDS] as const).map((name) => (
         <FieldError key={name} message={getFieldErrorMessage(errors[name])} />
@@ -116,3 +121,5 @@ export const TaskOptionChips = memo(function TaskOptionChips({
     </View>
   );
 });
+
+const styles = StyleSheet.create({ fullWidth: { marginHorizontal: -SCREEN_MARGIN } });
