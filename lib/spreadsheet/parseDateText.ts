@@ -1,6 +1,5 @@
 import type { CalendarDate, Instant, TimeOfDay } from "../../types/dates";
 import type { DateOrder } from "../../types/spreadsheet";
-import { fromDayNumber, toDayNumber } from "../dates/calendarDate";
 import { toCalendarDate, toLocalDateTime, toTimeOfDay } from "../dates/localTime";
 import { normalizeText } from "../text";
 import { formatSerialNumber } from "./serialNumber";
@@ -58,8 +57,8 @@ function padNumber(value: string | number): string {
 
 export function isSupportedDate(date: string): boolean {
   if (date < MIN_DATE || date > MAX_DATE) return false;
-  const dayNumber = toDayNumber(date);
-  return !Number.isNaN(dayNumber) && fromDayNumber(dayNumber) === date;
+  // A day past the end of its month gives NaN, or a day of the next month.
+  return new Date(`${date}T00:00Z`).getUTCDate() === Number(date.slice(8));
 }
 
 /** A date with no year is in the current one, as when it is typed into a spreadsheet. */

@@ -1,5 +1,5 @@
 import fc from "fast-check";
-import { strFromU8, strToU8, unzipSync, zipSync } from "fflate";
+import { strFromU8, strToU8, unzipSync, Zip, ZipDeflate, zipSync } from "fflate";
 import { utils } from "xlsx";
 import {
   buildWorkbook,
@@ -78,6 +78,35 @@ test.each([
 
 test("finds a task below thousands of blank lines of a CSV file", () => {
   expect(parseTitles(`title\nA${"\n".repeat(20_000)}B`)).toEqual(["A", "B"]);
+});
+
+test("reads a workbook that was written as a stream, with no sizes in its entry headers", () => {
+  const chunks = [];
+  const archive = new Zip((_error, chunk) => chunks.push(chunk));
+  const entries = unzipSync(buildWorkbook({ Tasks: [["title"], ["A"]] }));
+  for (const [name, content] of Object.entries(entries)) {
+    const entry = new ZipDeflate(name);
+    archive.add(entry);
+    entry.push(content, true);
+  }
+  archive.end();
+
+  expect(parseTitles(Buffer.concat(chunks))).toEqual(["A"]);
+});
+
+test("reads a workbook in the ZIP64 format", () => {
+  expect(parseTitles(readSample("zip64.xlsx"))).toEqual(parseTitles(readSample("clean.xlsx")));
+});
+
+test.each([
+  ["less content than it has", 10, /can’t be read/],
+  ["over 200 MB of content", 201 * 1024 * 1024, /holds too much/],
+])("refuses a workbook that declares %s", (_description, contentSize, expectedMessage) => {
+  const bytes = readSample("clean.xlsx");
+  const contentSizeOffset = bytes.lastIndexOf("xl/worksheets/sheet1.xml") - 22;
+  bytes.writeUInt32LE(contentSize, contentSizeOffset);
+
+  expect(getRefusalMessage(bytes)).toMatch(expectedMessage);
 });
 
 test("does not decompress a workbook's pictures", () => {

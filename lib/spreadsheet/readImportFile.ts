@@ -7,11 +7,16 @@ import { readWorksheets } from "./readWorksheets";
 
 /** Reading this many rows is enough to refuse a long CSV file. */
 const FIRST_PASS_ROW_LIMIT = MAX_IMPORT_ROW_COUNT + 1000;
-const CONTROL_CHARACTER_PATTERN = /\r\n?|\x1B\[[\d;]*m|[\0-\x08\x0B-\x1F\x7F-\x9F]/g;
+/** Every control character but the tab and the line feed. */
+const CONTROL_CHARACTER_PATTERN = /[\0-\x08\x0B-\x1F\x7F-\x9F]/g;
 
 /** Turns every line ending into a line feed, and drops ANSI colors and control characters but tabs. */
 function cleanText(text: string): string {
-  return text.replace(CONTROL_CHARACTER_PATTERN, (match) => (/[\r\v]/.test(match) ? "\n" : ""));
+  if (text.search(CONTROL_CHARACTER_PATTERN) < 0) return text;
+  return text
+    .replace(/\r\n?|\v/g, "\n")
+    .replace(/\x1B\[[\d;]*m/g, "")
+    .replace(CONTROL_CHARACTER_PATTERN, "");
 }
 
 /** Repeats a vertically merged value, such as a shared date, in each row that has a title. */

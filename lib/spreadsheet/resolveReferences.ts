@@ -11,8 +11,8 @@ import { readCell } from "./readCell";
 function removeCycles(edges: readonly number[][]): number[][] {
   const keptEdges = edges.map((): number[] => []);
   const states = edges.map((): "unvisited" | "active" | "finished" => "unvisited");
-  edges.forEach((_, rootIndex) => {
-    if (states[rootIndex] !== "unvisited") return;
+  edges.forEach((targets, rootIndex) => {
+    if (targets.length === 0 || states[rootIndex] !== "unvisited") return;
     const stack = [{ nodeIndex: rootIndex, edgeIndex: 0 }];
     for (let frame = stack.at(-1); frame; frame = stack.at(-1)) {
       states[frame.nodeIndex] = "active";
@@ -37,28 +37,33 @@ function toReferenceKey(text = ""): string {
     .replace(/^(\d+)\.0$/, "$1");
 }
 
-/** Maps each id, and each title that is not also an id, to the indexes of its tasks. */
-function buildReferenceIndex(tasks: readonly ImportTask[], indexes: readonly number[]) {
-  const indexesByKey = new Map([
-    ...groupBy(indexes, (index) => toReferenceKey(tasks[index]?.input.title)),
-    ...groupBy(indexes, (index) => toReferenceKey(tasks[index]?.references.id)),
-  ]);
-  indexesByKey.delete("");
-  return indexesByKey;
+/** Returns a function that lists those of `indexes` with an id or, if there is none, a title. */
+function createSheetLookup(tasks: readonly ImportTask[], indexes: readonly number[]) {
+  // Each map is built on first use, because most files refer to tasks in one way or in none.
+  let indexesById: Map<string, number[]> | undefined;
+  let indexesByTitle: Map<string, number[]> | undefined;
+
+  return function listIndexes(key: string): number[] | undefined {
+    indexesById ??= groupBy(indexes, (index) => toReferenceKey(tasks[index]?.references.id));
+    if (indexesById.has(key)) return indexesById.get(key);
+    indexesByTitle ??= groupBy(indexes, (index) => toReferenceKey(tasks[index]?.input.title));
+    return indexesByTitle.get(key);
+  };
 }
 
 /** Returns a function that finds the one task with an id or title, first in a given sheet. */
 function createTaskFinder(tasks: readonly ImportTask[]) {
   const sheets = groupBy([...tasks.keys()], (index) => tasks[index]?.sheetName);
-  const referenceIndexBySheet = new Map(
-    Array.from(sheets, ([sheetName, indexes]) => [sheetName, buildReferenceIndex(tasks, indexes)]),
+  const lookupBySheet = new Map(
+    Array.from(sheets, ([sheetName, indexes]) => [sheetName, createSheetLookup(tasks, indexes)]),
   );
 
   return function findTaskIndex(reference: string, sheetName: string): number | undefined {
     const key = toReferenceKey(reference);
+    if (key === "") return undefined;
     const candidates =
-      referenceIndexBySheet.get(sheetName)?.get(key) ??
-      [...referenceIndexBySheet.values()].flatMap((indexesByKey) => indexesByKey.get(key) ?? []);
+      lookupBySheet.get(sheetName)?.(key) ??
+      [...lookupBySheet.values()].flatMap((listIndexes) => listIndexes(key) ?? []);
     return candidates.length === 1 ? candidates[0] : undefined;
   };
 }
