@@ -81,6 +81,7 @@ test.each([
   "Is the marketing decision done?",
   "每周三健身的任务",
   "周报写了吗",
+  "This may take long, so split it",
   "目前日程排满了吗",
   "以后天天跑步的任务",
 ])("%j names no period", (question) => expect(listPeriods(question)).toEqual([]));
