@@ -116,12 +116,14 @@ export const resolveMonthDays: PeriodResolver = ([year, month, day, lastDay = da
 /** "Last March" has ended, and "next March" has not begun. */
 export const resolveRelativeMonth: PeriodResolver = ([direction, month], context) => {
   const { fromDate, toDate } = resolveInYear("month", ["this", month], context);
-  if (direction === "this") {
-    // Only the past tense puts "this December" in last year.
-    const nearestPeriod = resolveInYear("month", [undefined, month], context);
-    const isLastYear = nearestPeriod.fromDate < fromDate;
-    return isLastYear && context.tense !== "past" ? { fromDate, toDate } : nearestPeriod;
-  }
   const isInThisYear = direction === "last" ? toDate < context.today : fromDate > context.today;
   return isInThisYear ? { fromDate, toDate } : resolveInYear("month", [direction, month], context);
+};
+
+/** Only the past tense puts "this December" in last year. */
+export const resolveThisMonthName: PeriodResolver = ([month], context) => {
+  const thisYearPeriod = resolveInYear("month", ["this", month], context);
+  const nearestPeriod = resolveInYear("month", [undefined, month], context);
+  const isLastYear = nearestPeriod.fromDate < thisYearPeriod.fromDate;
+  return isLastYear && context.tense !== "past" ? thisYearPeriod : nearestPeriod;
 };

@@ -5,6 +5,7 @@ import {
   resolveRelativeMonth,
   resolveRelativeUnit,
   resolveSpan,
+  resolveThisMonthName,
   resolveUnitsAgo,
   resolveUnitsAhead,
   resolveWeekday,
@@ -40,8 +41,9 @@ export const PERIOD_RULES = [
     ([month, day, lastDay, year], context) => resolveMonthDays([year, month, day, lastDay], context)),
   defineRule(String.raw`\b${DAYS} (?:of )?${MONTH}\b${YEAR}`,
     ([day, lastDay, month, year], context) => resolveMonthDays([year, month, day, lastDay], context)),
+  defineRule(String.raw`\b(last|next) ${MONTH}\b`, resolveRelativeMonth),
   // In "this may take long", "may" is a verb.
-  defineRule(String.raw`\b(last|this(?! may \w)|next) ${MONTH}\b`, resolveRelativeMonth),
+  defineRule(String.raw`\bthis (?!may \w)${MONTH}\b`, resolveThisMonthName),
   // "May" is a month only after a preposition or before a year.
   defineRule(String.raw`\b(?:(?!may\b)|(?<=\b(?:in|of|for|since|from|to|during|by|until|before|after) )|(?=may 20))${MONTH}\b${YEAR}`,
     ([month, year], context) => resolveInYear("month", [year, month], context)),
